@@ -11,6 +11,7 @@ const fixedColors = {
   danger: '#DC2626',
   onFill: '#FFFFFF',
   onFillMuted: '#F5F6FF',
+  onFillDisabled: 'rgba(255, 255, 255, 0.55)',
   onFillTint: 'rgba(255, 255, 255, 0.16)',
   onWhite: '#0F172A',
   mediaBackground: '#000000',

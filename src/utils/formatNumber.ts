@@ -4,13 +4,13 @@ export const RUPEE_SIGN = '₹';
 const MINUS_SIGN = '−';
 
 /** Groups digits as 12,34,567. `Intl` is avoided because its output varies by OS. */
-export function groupDigits(value: number): string {
-  return String(Math.round(value)).replace(/(\d)(?=(\d\d)*\d{3}$)/g, '$1,');
+export function groupDigits(wholeNumber: number | string): string {
+  return String(wholeNumber).replace(/(\d)(?=(\d\d)*\d{3}$)/g, '$1,');
 }
 
 export function formatRupees(amount: number): string {
   const sign = amount < 0 ? MINUS_SIGN : '';
-  return `${sign}${RUPEE_SIGN}${groupDigits(Math.abs(amount))}`;
+  return `${sign}${RUPEE_SIGN}${groupDigits(Math.round(Math.abs(amount)))}`;
 }
 
 /** Like `formatRupees`, with a plus sign before a positive amount. */
