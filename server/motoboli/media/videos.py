@@ -1,5 +1,6 @@
 """Validates an uploaded video and converts it to a streamable MP4 file with a poster."""
 
+import errno
 import io
 import math
 from fractions import Fraction
@@ -19,6 +20,8 @@ MAXIMUM_VIDEO_MEGABYTES = 200
 MAXIMUM_VIDEO_BYTES = MAXIMUM_VIDEO_MEGABYTES * 1024 * 1024
 MAXIMUM_VIDEO_SECONDS = 60
 VIDEO_CODECS = {"h264", "hevc", "mpeg4", "vp9", "av1"}
+# Faults of the server, such as a full disk. FFmpeg reports corrupt input with other errno values.
+STORAGE_ERRNOS = {errno.EACCES, errno.EDQUOT, errno.EIO, errno.ENOENT, errno.ENOSPC, errno.EROFS}
 
 BYTE_LIMIT_MESSAGE = (
     f"This video is larger than {MAXIMUM_VIDEO_MEGABYTES} MB. Record it at a lower quality."
@@ -115,7 +118,6 @@ def _save_video(source: BinaryIO, video_path: Path) -> None:
             remux_video(container, video_path)
     except (av.FFmpegError, ValueError) as error:
         video_path.unlink(missing_ok=True)
-        if isinstance(error, OSError):
-            # A storage failure, such as a full disk, is not a fault in source.
+        if isinstance(error, OSError) and error.errno in STORAGE_ERRNOS:
             raise
         raise InvalidMediaError(CORRUPT_VIDEO_MESSAGE) from error
