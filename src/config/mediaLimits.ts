@@ -1,0 +1,1 @@
+export const MAX_VIDEO_DURATION_SEC = 60;
