@@ -27,6 +27,7 @@ export const typography = {
   heading: createTextStyle('bold', 20, 26, -0.4),
   subheading: createTextStyle('semiBold', 16, 22),
   bodyLarge: createTextStyle('regular', 16, 22),
+  paragraph: createTextStyle('regular', 15, 21),
   body: createTextStyle('regular', 14, 20),
   bodyStrong: createTextStyle('semiBold', 14, 20),
   small: createTextStyle('regular', 13, 18),

@@ -46,8 +46,6 @@ const useStyles = createThemedStyles(({ colors, fonts, typography }) => ({
     minWidth: 0,
     alignSelf: 'stretch',
     padding: 0,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
     color: colors.text,
     fontFamily: fonts.regular,
     fontSize: typography.bodyLarge.fontSize,

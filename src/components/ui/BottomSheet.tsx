@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
-  Pressable,
   ScrollView,
   StyleSheet,
   View,
@@ -16,6 +15,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { spacing } from '../../theme/tokens';
+import { Backdrop } from './Backdrop';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 import { useSheetAnimation } from './useSheetAnimation';
 
@@ -72,12 +72,11 @@ export function BottomSheet({
         style={[styles.fill, !isVisible && styles.closing]}
       >
         <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
-          <Pressable
+          <Backdrop
             role="button"
             aria-label={closeLabel}
             disabled={!isDismissible}
             onPress={requestClose}
-            style={styles.backdrop}
           />
         </Animated.View>
         <KeyboardAvoidingView behavior="padding" style={styles.container}>
@@ -108,7 +107,6 @@ export function BottomSheet({
 const useStyles = createThemedStyles(({ colors, radii }) => ({
   fill: { flex: 1 },
   closing: { pointerEvents: 'none' },
-  backdrop: { flex: 1, backgroundColor: colors.backdrop },
   container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: {
     flexShrink: 1,

@@ -14,7 +14,10 @@ export function Card({
   ...columnProps
 }: CardProps): ReactElement {
   const styles = useStyles();
-  const paddingStyle = { padding: spacing[padding] };
+  const paddingStyle = {
+    paddingVertical: spacing[padding],
+    paddingHorizontal: spacing[padding],
+  };
 
   return <Column style={[styles.card, paddingStyle, style]} {...columnProps} />;
 }

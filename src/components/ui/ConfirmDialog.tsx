@@ -1,14 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  Pressable,
-  ScrollView,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../../theme/createThemedStyles';
+import { spacing } from '../../theme/tokens';
+import { Backdrop } from './Backdrop';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { Column } from './Column';
@@ -48,7 +45,10 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const insetStyle = { marginTop: insets.top, marginBottom: insets.bottom };
+  const insetStyle = {
+    marginTop: insets.top,
+    marginBottom: Math.max(insets.bottom, spacing.lg),
+  };
 
   function requestCancel(): void {
     if (!isLoading) {
@@ -64,12 +64,7 @@ export function ConfirmDialog({
       animationOut="fadeOut"
       backdropOpacity={1}
       customBackdrop={
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={requestCancel}
-          style={styles.backdrop}
-        />
+        <Backdrop aria-hidden tabIndex={-1} onPress={requestCancel} />
       }
       onBackButtonPress={requestCancel}
       statusBarTranslucent
@@ -94,7 +89,9 @@ export function ConfirmDialog({
               <Text role="heading" variant="heading">
                 {title}
               </Text>
-              <Text tone="muted">{message}</Text>
+              <Text variant="paragraph" tone="muted">
+                {message}
+              </Text>
             </Column>
             {children}
             {error ? <Banner tone="negative" message={error} /> : null}
@@ -119,9 +116,8 @@ export function ConfirmDialog({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, radii }) => ({
   modal: { margin: 0 },
-  backdrop: { flex: 1, backgroundColor: colors.backdrop },
   container: {
     flex: 1,
     alignItems: 'center',

@@ -30,7 +30,7 @@ export function EmptyState({
         <Text role="heading" variant="heading" align="center">
           {title}
         </Text>
-        <Text tone="muted" align="center">
+        <Text variant="paragraph" tone="muted" align="center">
           {message}
         </Text>
       </Column>

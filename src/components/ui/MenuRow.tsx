@@ -27,7 +27,12 @@ export function MenuRow({
   return (
     <PressableScale onPress={() => onPress()} style={styles.row}>
       <Icon name={icon} size={22} tone={tone} />
-      <Text weight="medium" tone={tone} style={styles.label}>
+      <Text
+        variant="paragraph"
+        weight="medium"
+        tone={tone}
+        style={styles.label}
+      >
         {label}
       </Text>
       {value ? (

@@ -54,7 +54,9 @@ export function SwitchRow({
     >
       {icon && <Icon name={icon} size={22} />}
       <Column flex={1}>
-        <Text weight="medium">{label}</Text>
+        <Text variant="paragraph" weight="medium">
+          {label}
+        </Text>
         {description ? (
           <Text variant="caption" tone="muted">
             {description}
