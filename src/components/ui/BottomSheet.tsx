@@ -46,7 +46,7 @@ export function BottomSheet({
     useSheetAnimation({ isVisible, isDismissible, onClose });
   const insetStyle = {
     marginTop: insets.top + spacing.sm,
-    paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.xs),
+    paddingBottom: Math.max(insets.bottom, spacing.md),
   };
 
   function requestClose(): void {
@@ -92,11 +92,11 @@ export function BottomSheet({
             <ScrollView
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.section}
+              contentContainerStyle={styles.content}
             >
               {children}
             </ScrollView>
-            {footer ? <View style={styles.section}>{footer}</View> : null}
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
           </Animated.View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
@@ -114,5 +114,10 @@ const useStyles = createThemedStyles(({ colors, radii }) => ({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  section: { gap: 14, paddingBottom: 14, paddingHorizontal: spacing.xl },
+  content: { gap: 14, paddingBottom: 6, paddingHorizontal: spacing.xl },
+  footer: {
+    gap: 14,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.xl,
+  },
 }));
