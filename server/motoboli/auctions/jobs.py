@@ -1,0 +1,61 @@
+import logging
+from collections.abc import Awaitable, Callable
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from motoboli.auctions import service
+from motoboli.auctions.locks import lock_next_auction
+from motoboli.auctions.models import IS_LIVE, IS_OPEN, IS_SCHEDULED, Auction
+from motoboli.auctions.rules import CLOSING_REMINDER_WINDOW
+from motoboli.context import AppContext
+
+logger = logging.getLogger(__name__)
+
+Transition = Callable[[AsyncSession, Auction, datetime], Awaitable[None]]
+
+
+async def open_due_auctions(context: AppContext) -> None:
+    now = context.clock.now()
+    is_due = IS_SCHEDULED & (Auction.start_at <= now) & (Auction.end_at > now)
+    await _apply_to_auctions(context, is_due, service.open_auction)
+
+
+async def close_expired_auctions(context: AppContext) -> None:
+    """Close scheduled auctions too: an auction can start and end during one outage."""
+    is_due = IS_OPEN & (Auction.end_at <= context.clock.now())
+    await _apply_to_auctions(context, is_due, service.close_auction)
+
+
+async def send_closing_reminders(context: AppContext) -> None:
+    now = context.clock.now()
+    is_closing = (Auction.end_at > now) & (Auction.end_at <= now + CLOSING_REMINDER_WINDOW)
+    is_due = IS_LIVE & is_closing & ~Auction.is_reminder_sent
+    await _apply_to_auctions(context, is_due, service.send_closing_reminder)
+
+
+async def _apply_to_auctions(
+    context: AppContext, is_due: ColumnElement[bool], transition: Transition
+) -> None:
+    """Run transition on each due auction, in a transaction of its own.
+
+    PostgreSQL evaluates is_due on the locked row, so an auction that a bid has just extended is
+    not selected. One auction's failure does not block the others; the next run retries it.
+    """
+    failed_ids: list[UUID] = []
+    while True:
+        auction_id = None
+        try:
+            async with context.database.begin_transaction() as session:
+                auction = await lock_next_auction(session, is_due, failed_ids)
+                if auction is None:
+                    return
+                auction_id = auction.id
+                await transition(session, auction, context.clock.now())
+        except Exception:
+            if auction_id is None:
+                raise
+            logger.exception("%s failed for auction %s", transition.__name__, auction_id)
+            failed_ids.append(auction_id)

@@ -1,0 +1,66 @@
+"""Converts every exception into the one error body."""
+
+from http import HTTPStatus
+
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from starlette.exceptions import HTTPException
+from starlette.requests import ClientDisconnect
+
+from motoboli.core.errors import (
+    ApiError,
+    ErrorBody,
+    MethodNotAllowedError,
+    NotFoundError,
+    PayloadTooLargeError,
+    ValidationFailedError,
+)
+
+
+def add_error_handlers(app: FastAPI) -> None:
+    for error_type in ApiError, RequestValidationError, HTTPException, ClientDisconnect, Exception:
+        app.add_exception_handler(error_type, _handle_error)
+
+
+def create_error_response(error: ApiError) -> JSONResponse:
+    body = ErrorBody(code=error.code, message=error.message, details=error.details)
+    response = JSONResponse(body.model_dump(exclude_none=True), error.status_code)
+    if error.details.retry_after_seconds:
+        response.headers["Retry-After"] = str(error.details.retry_after_seconds)
+    return response
+
+
+async def _handle_error(_request: Request, error: Exception) -> JSONResponse:
+    response = create_error_response(_convert_to_api_error(error))
+    if isinstance(error, HTTPException) and error.headers:
+        response.headers.update(error.headers)
+    return response
+
+
+def _convert_to_api_error(error: Exception) -> ApiError:
+    match error:
+        case ApiError():
+            return error
+        case RequestValidationError():
+            return ValidationFailedError(_collect_field_messages(error))
+        case HTTPException(status_code=HTTPStatus.NOT_FOUND):
+            return NotFoundError("page")
+        case HTTPException(status_code=HTTPStatus.METHOD_NOT_ALLOWED):
+            return MethodNotAllowedError()
+        case HTTPException(status_code=HTTPStatus.REQUEST_ENTITY_TOO_LARGE):
+            return PayloadTooLargeError(error.detail)
+        case HTTPException(status_code=HTTPStatus.BAD_REQUEST) | ClientDisconnect():
+            return ValidationFailedError({"body": "We could not read this request."})
+        case _:
+            return ApiError()
+
+
+def _collect_field_messages(error: RequestValidationError) -> dict[str, str]:
+    field_messages = {}
+    for field_error in error.errors():
+        source, *path = field_error["loc"]
+        names_a_field = path and field_error["type"] != "json_invalid"
+        field_name = ".".join(map(str, path)) if names_a_field else source
+        field_messages[field_name] = field_error["msg"]
+    return field_messages

@@ -1,0 +1,17 @@
+import hmac
+
+from pydantic import SecretStr
+
+
+class Signer:
+    """Computes keyed hashes. A hash made for one purpose is never valid for another."""
+
+    def __init__(self, secret_key: SecretStr) -> None:
+        self._key = secret_key.get_secret_value().encode()
+
+    def create_signature(self, purpose: str, message: str) -> str:
+        return hmac.digest(self._key, f"{purpose}:{message}".encode(), "sha256").hex()
+
+    def is_signature_valid(self, purpose: str, message: str, signature: str) -> bool:
+        expected_signature = self.create_signature(purpose, message)
+        return hmac.compare_digest(expected_signature.encode(), signature.encode())

@@ -1,0 +1,61 @@
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import Select, case, exists, func, or_, select
+from sqlalchemy.dialects.postgresql import array
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import contains_eager
+
+from motoboli.core.pagination import PageQuery, RowPage, SortOrder, fetch_page
+from motoboli.deletion.models import DeletionRequest
+from motoboli.deletion.rules import ErasureBlocker
+from motoboli.partners.models import Partner
+from motoboli.sales.models import Sale
+from motoboli.sales.queries import IS_UNFINISHED_SALE
+from motoboli.wallets.models import TransactionType, Wallet, WalletTransaction
+from motoboli.wallets.queries import IS_PENDING_TRANSACTION
+
+HAS_PENDING = exists().where(WalletTransaction.partner_id == Partner.id, IS_PENDING_TRANSACTION)
+BLOCKER_CONDITIONS = {
+    ErasureBlocker.BALANCE: exists().where(Wallet.partner_id == Partner.id, Wallet.total > 0),
+    ErasureBlocker.PENDING_TOP_UP: HAS_PENDING.where(
+        WalletTransaction.type == TransactionType.TOP_UP
+    ),
+    ErasureBlocker.PENDING_WITHDRAWAL: HAS_PENDING.where(
+        WalletTransaction.type == TransactionType.WITHDRAWAL
+    ),
+    ErasureBlocker.UNFINISHED_SALE: exists().where(
+        Sale.partner_id == Partner.id, IS_UNFINISHED_SALE
+    ),
+}
+IS_BLOCKED = or_(*BLOCKER_CONDITIONS.values())
+BLOCKER_NAMES = func.array_remove(
+    array([case((condition, name.value)) for name, condition in BLOCKER_CONDITIONS.items()]), None
+)
+OLDEST_FIRST = SortOrder(DeletionRequest.requested_at, DeletionRequest.id)
+
+
+async def find_deletion_request(session: AsyncSession, partner_id: UUID) -> DeletionRequest | None:
+    requests = await session.scalars(select(DeletionRequest).filter_by(partner_id=partner_id))
+    return requests.one_or_none()
+
+
+async def list_erasable_partner_ids(session: AsyncSession, now: datetime) -> Sequence[UUID]:
+    statement = select(Partner.id).where(Partner.removal_at <= now, ~IS_BLOCKED)
+    return (await session.scalars(statement)).all()
+
+
+def select_postponed_deletions(now: datetime) -> Select[DeletionRequest, list[str]]:
+    return (
+        select(DeletionRequest, BLOCKER_NAMES)
+        .join(DeletionRequest.partner)
+        .options(contains_eager(DeletionRequest.partner))
+        .where(Partner.removal_at <= now, IS_BLOCKED)
+    )
+
+
+async def list_postponed_deletions(
+    session: AsyncSession, query: PageQuery, now: datetime
+) -> RowPage[DeletionRequest, list[str]]:
+    return await fetch_page(session, select_postponed_deletions(now), OLDEST_FIRST, query)

@@ -1,0 +1,71 @@
+"""Deletion requests. Each change holds the partner's wallet lock, as every payment does."""
+
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy import delete, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from motoboli.audit.service import record_action
+from motoboli.bids.queries import count_leading_bids
+from motoboli.deletion.errors import DeletionPendingError, LeadingAuctionError, WalletNotEmptyError
+from motoboli.deletion.models import DeletionRequest, DeletionStatus
+from motoboli.deletion.queries import find_deletion_request
+from motoboli.partners.models import Partner
+from motoboli.partners.queries import get_suspended_partner
+from motoboli.wallets.service import lock_wallet
+
+
+async def request_deletion(
+    session: AsyncSession, partner_id: UUID, now: datetime
+) -> DeletionRequest:
+    """Open a request, or return the existing one."""
+    wallet = await lock_wallet(session, partner_id)
+    if existing_request := await find_deletion_request(session, partner_id):
+        return existing_request
+    if await count_leading_bids(session, partner_id) > 0:
+        raise LeadingAuctionError
+    if wallet.total > 0:
+        raise WalletNotEmptyError
+    request = DeletionRequest(
+        id=uuid4(), partner_id=partner_id, status=DeletionStatus.OPEN, requested_at=now
+    )
+    session.add(request)
+    await _set_removal_time(session, partner_id, request.removal_at)
+    return request
+
+
+async def file_deletion_request(
+    session: AsyncSession, operator: Partner, partner_id: UUID, now: datetime
+) -> DeletionRequest:
+    """Open a request for a suspended partner, who cannot sign in."""
+    partner = await get_suspended_partner(session, partner_id)
+    record_action(session, operator, "file_deletion_request", partner.id, now)
+    return await request_deletion(session, partner.id, now)
+
+
+async def cancel_deletion(session: AsyncSession, partner_id: UUID) -> None:
+    await lock_wallet(session, partner_id)
+    await session.execute(
+        delete(DeletionRequest).filter_by(partner_id=partner_id, status=DeletionStatus.OPEN)
+    )
+    await _set_removal_time(session, partner_id, None)
+
+
+async def check_no_deletion_request(session: AsyncSession, partner_id: UUID) -> None:
+    if await find_deletion_request(session, partner_id):
+        raise DeletionPendingError
+
+
+async def reopen_completed_deletion(session: AsyncSession, partner_id: UUID, now: datetime) -> None:
+    """Put an erased account that has just been credited in the operators' queue."""
+    request = await find_deletion_request(session, partner_id)
+    if request is not None and request.status == DeletionStatus.DONE:
+        request.status = DeletionStatus.OPEN
+        await _set_removal_time(session, partner_id, now)
+
+
+async def _set_removal_time(
+    session: AsyncSession, partner_id: UUID, removal_at: datetime | None
+) -> None:
+    await session.execute(update(Partner).filter_by(id=partner_id).values(removal_at=removal_at))

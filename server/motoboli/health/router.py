@@ -1,0 +1,27 @@
+from datetime import datetime
+
+from fastapi import APIRouter
+from sqlalchemy import select
+
+from motoboli.core.schemas import ApiModel
+from motoboli.dependencies import Context, ReadSession
+from motoboli.partners.models import Partner
+
+router = APIRouter(tags=["health"])
+
+
+class Health(ApiModel):
+    server_time: datetime
+
+
+@router.get("/health")
+async def get_health(context: Context) -> Health:
+    """Answer without database access."""
+    return Health(server_time=context.clock.now())
+
+
+@router.get("/health/ready")
+async def get_readiness(context: Context, session: ReadSession) -> Health:
+    """Answer 200 only if the database is reachable and has its schema."""
+    await session.execute(select(Partner.id).limit(1))
+    return Health(server_time=context.clock.now())

@@ -1,0 +1,98 @@
+"""Periodic jobs. Each one is safe to run in every worker at once."""
+
+import asyncio
+import logging
+from collections.abc import AsyncIterator, Awaitable, Callable
+from contextlib import asynccontextmanager
+from datetime import UTC
+
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+
+from motoboli.auctions.jobs import close_expired_auctions, open_due_auctions, send_closing_reminders
+from motoboli.auth.codes import delete_expired_codes
+from motoboli.auth.sessions import delete_expired_sessions
+from motoboli.context import AppContext
+from motoboli.core.errors import DatabaseUnavailableError
+from motoboli.deletion.jobs import erase_due_accounts
+from motoboli.idempotency.service import delete_expired_keys
+from motoboli.mail.jobs import deliver_outbox
+from motoboli.mail.service import delete_expired_mail
+from motoboli.payments.jobs import recheck_pending_top_ups
+from motoboli.rate_limits.service import delete_expired_events
+from motoboli.vehicles.jobs import delete_unlisted_vehicles
+
+logger = logging.getLogger(__name__)
+
+Job = Callable[[AppContext], Awaitable[None]]
+
+
+async def delete_expired_rows(context: AppContext) -> None:
+    for delete_rows in (
+        delete_expired_codes,
+        delete_expired_events,
+        delete_expired_keys,
+        delete_expired_mail,
+        delete_expired_sessions,
+    ):
+        async with context.database.begin_transaction() as session:
+            await delete_rows(session, context.clock.now())
+
+
+# In the order in which run_all_jobs runs them: mail follows every job that queues mail.
+JOB_INTERVAL_SECONDS: dict[Job, int] = {
+    open_due_auctions: 1,
+    close_expired_auctions: 1,
+    send_closing_reminders: 5,
+    recheck_pending_top_ups: 60,
+    deliver_outbox: 2,
+    erase_due_accounts: 60,
+    delete_unlisted_vehicles: 3600,
+    delete_expired_rows: 3600,
+}
+
+
+class JobScheduler:
+    def __init__(self, context: AppContext) -> None:
+        self._context = context
+        self._locks = {job: asyncio.Lock() for job in JOB_INTERVAL_SECONDS}
+
+    @asynccontextmanager
+    async def run_in_background(self) -> AsyncIterator[None]:
+        scheduler = AsyncIOScheduler(timezone=UTC)
+        for job, seconds in JOB_INTERVAL_SECONDS.items():
+            scheduler.add_job(
+                self._run_job_if_idle,
+                "interval",
+                args=[job],
+                name=job.__name__,
+                seconds=seconds,
+                misfire_grace_time=None,
+                # The second instance returns at once; APScheduler would log a warning instead.
+                max_instances=2,
+            )
+        scheduler.start()
+        try:
+            yield
+        finally:
+            scheduler.shutdown()
+            # shutdown() cancels the running jobs on the next loop iteration; wait for them.
+            await asyncio.sleep(0)
+            for lock in self._locks.values():
+                await lock.acquire()
+
+    async def run_all_jobs(self) -> None:
+        """Run each job once, after any run of it that is in progress."""
+        for job, lock in self._locks.items():
+            async with lock:
+                await job(self._context)
+
+    async def _run_job_if_idle(self, job: Job) -> None:
+        if self._locks[job].locked():
+            return
+        try:
+            async with self._locks[job]:
+                await job(self._context)
+        except DatabaseUnavailableError:
+            logger.warning("%s did not finish: the database is unavailable", job.__name__)
+        except asyncio.CancelledError:
+            logger.info("%s was cancelled by shutdown", job.__name__)

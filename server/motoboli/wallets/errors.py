@@ -1,0 +1,5 @@
+from motoboli.core.errors import ConflictError, ErrorCode
+
+
+class InsufficientBalanceError(ConflictError):
+    code = ErrorCode.INSUFFICIENT_BALANCE
