@@ -120,7 +120,7 @@ export default defineConfig(
           'jsx-attributes': {
             include: [
               '(.*L|l)abel',
-              '(.*H|h)int',
+              '(accessibilityH|h)int',
               '(.*T|t)itle',
               '(.*M|m)essage',
               'description',

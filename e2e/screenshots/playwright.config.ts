@@ -1,0 +1,13 @@
+import { defineConfig } from '@playwright/test';
+
+import { createConfig } from '../support/createConfig';
+
+export default defineConfig(
+  createConfig({
+    name: 'screenshots',
+    defaultApiPort: 8030,
+    hasSeedData: true,
+  }),
+  // Reduced motion keeps a capture from showing an animation's intermediate frame.
+  { timeout: 240_000, use: { contextOptions: { reducedMotion: 'reduce' } } },
+);

@@ -1,0 +1,58 @@
+import path from 'node:path';
+
+import { expect, type Page } from '@playwright/test';
+
+import { findSeriousViolations } from './accessibility';
+
+const OUTPUT_DIRECTORY = path.join(__dirname, '../../build/screenshots');
+
+// The last variant is the suite's default, so a test continues in it.
+const VARIANTS = [
+  { colorScheme: 'dark', width: 390, height: 844 },
+  { colorScheme: 'dark', width: 320, height: 568 },
+  { colorScheme: 'light', width: 320, height: 568 },
+  { colorScheme: 'light', width: 390, height: 844 },
+] as const;
+
+/** Saves screenshots to filePath until two consecutive ones are identical. */
+async function saveStableScreenshot(
+  page: Page,
+  filePath: string,
+): Promise<void> {
+  await page.waitForFunction(
+    () =>
+      document.fonts.status === 'loaded' &&
+      Array.from(document.images).every(image => image.complete),
+  );
+  let previousImage: Buffer | undefined;
+  await expect
+    .poll(
+      async () => {
+        const image = await page.screenshot({
+          path: filePath,
+          animations: 'disabled',
+        });
+        const isStable = previousImage?.equals(image);
+        previousImage = image;
+        return isStable;
+      },
+      { intervals: [100], message: `Rendering of ${filePath} must stabilize` },
+    )
+    .toBe(true);
+}
+
+/**
+ * Saves the current screen as build/screenshots/<name>-<colorScheme>-<width>.png in each variant,
+ * and fails the test if axe finds a serious violation in any of them.
+ */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  for (const { colorScheme, width, height } of VARIANTS) {
+    const fileName = `${name}-${colorScheme}-${width}.png`;
+    await page.emulateMedia({ colorScheme });
+    await page.setViewportSize({ width, height });
+    await saveStableScreenshot(page, path.join(OUTPUT_DIRECTORY, fileName));
+    expect
+      .soft(await findSeriousViolations(page), `axe violations in ${fileName}`)
+      .toEqual([]);
+  }
+}
