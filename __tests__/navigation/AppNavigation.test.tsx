@@ -1,0 +1,143 @@
+import { act, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { signOut, startSession } from '../../src/store/sessionThunks';
+import { buildOperator, buildPartner } from '../support/factories/partners';
+import { FakeApi } from '../support/FakeApi';
+import { createFakeDevice } from '../support/fakeDevice';
+import { getCurrentRoute, renderApp } from '../support/renderApp';
+import { flushUpdates } from '../support/timers';
+import { pressButton, pressTab } from '../support/userActions';
+
+describe('session', () => {
+  it.each([
+    { account: 'a visitor', partner: null, routeName: 'Welcome' },
+    {
+      account: 'a pending partner',
+      partner: buildPartner({ status: 'pending' }),
+      routeName: 'VerificationPending',
+    },
+    {
+      account: 'a verified partner',
+      partner: buildPartner(),
+      routeName: 'Auctions',
+    },
+    { account: 'an operator', partner: buildOperator(), routeName: 'Operator' },
+  ])('starts $account on $routeName', async ({ partner, routeName }) => {
+    await renderApp({ partner });
+
+    expect(getCurrentRoute().name).toBe(routeName);
+  });
+
+  it('shows Sign in with the reason after a suspension closes the socket', async () => {
+    const { fakeApi, realtime } = await renderApp();
+    const message = 'Your account is suspended. Reason: Unpaid purchase';
+    fakeApi.setError('GET /me', {
+      status: 401,
+      code: 'account_suspended',
+      message,
+    });
+
+    await realtime.closeConnection(4401);
+
+    expect(getCurrentRoute().name).toBe('SignIn');
+    expect(screen.getByText(message)).toBeOnTheScreen();
+  });
+
+  it('shows Welcome after sign-out', async () => {
+    const { store } = await renderApp();
+
+    await act(() => store.dispatch(signOut()));
+
+    expect(getCurrentRoute().name).toBe('Welcome');
+  });
+
+  it('offers Retry when the profile of a stored token cannot be loaded', async () => {
+    const fakeApi = new FakeApi();
+    fakeApi.setTimeoutError('GET /me');
+    await renderApp({
+      fakeApi,
+      partner: null,
+      device: createFakeDevice({ token: 'stored-token' }),
+    });
+    fakeApi.setResponse('GET /me', buildPartner());
+
+    await pressButton('Retry');
+
+    expect(getCurrentRoute().name).toBe('Auctions');
+  });
+});
+
+describe('tab bar', () => {
+  it('opens and selects the pressed tab', async () => {
+    await renderApp();
+
+    await pressTab('Wallet');
+
+    expect(getCurrentRoute().name).toBe('Wallet');
+    expect(screen.getByRole('tab', { name: 'Wallet' })).toBeSelected();
+  });
+
+  it('shows the outbid count', async () => {
+    const fakeApi = new FakeApi();
+    fakeApi.setResponse('GET /bids/mine/counts', {
+      leading: 1,
+      outbid: 2,
+      won: 0,
+      lost: 0,
+    });
+
+    await renderApp({ fakeApi });
+
+    expect(
+      screen.getByRole('tab', { name: 'My Bids, 2 outbid' }),
+    ).toHaveTextContent(/2/);
+  });
+
+  it("shows the sum of an operator's queues", async () => {
+    const fakeApi = new FakeApi();
+    fakeApi.setResponse('GET /queue-counts', {
+      partners: 3,
+      bankTransfers: 1,
+      withdrawals: 1,
+      sales: 2,
+      deletions: 0,
+    });
+
+    await renderApp({ fakeApi, partner: buildOperator() });
+
+    expect(
+      screen.getByRole('tab', { name: 'Operator, 7 waiting' }),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('auction link', () => {
+  const auctionRoute = {
+    name: 'AuctionDetail',
+    params: { auctionId: 'auction-1' },
+  };
+
+  beforeEach(() => {
+    jest
+      .mocked(Linking.getInitialURL)
+      .mockResolvedValueOnce('motoboli://auctions/auction-1');
+  });
+
+  it('opens the auction at launch', async () => {
+    await renderApp();
+
+    expect(getCurrentRoute()).toEqual(auctionRoute);
+  });
+
+  it('opens the auction after sign-in', async () => {
+    const { store } = await renderApp({ partner: null });
+
+    await act(() =>
+      store.dispatch(startSession({ token: 'token', partner: buildPartner() })),
+    );
+    await flushUpdates();
+
+    expect(getCurrentRoute()).toEqual(auctionRoute);
+  });
+});

@@ -1,0 +1,62 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { api } from '../../services/api';
+import { getResponseError } from '../../services/apiError';
+import { emailSchema } from '../../utils/emailSchema';
+import { ErrorBanner } from '../common/ErrorBanner';
+import { Button } from '../ui/Button';
+import { Column } from '../ui/Column';
+import { EmailField } from './EmailField';
+
+const signInSchema = z.object({ email: emailSchema });
+
+interface SignInFormProps {
+  onCodeSent: (email: string) => void;
+}
+
+export function SignInForm({ onCodeSent }: SignInFormProps): ReactElement {
+  const { t } = useTranslation('auth');
+  const [requestCode] = api.useRequestCodeMutation();
+  const form = useForm({
+    resolver: zodResolver(signInSchema),
+    defaultValues: { email: '' },
+  });
+  const { submitForm, isSubmitting, submitError } = useFormSubmission(
+    form,
+    async ({ email }) => {
+      await requestCode({ codeRequest: { email } }).unwrap();
+      onCodeSent(email);
+    },
+  );
+  const isRateLimited = getResponseError(submitError)?.code === 'rate_limited';
+
+  return (
+    <Column gap="lg">
+      <EmailField
+        control={form.control}
+        name="email"
+        autoFocus
+        returnKeyType="send"
+        onSubmitEditing={submitForm}
+      />
+      <ErrorBanner error={submitError} />
+      <Button
+        label={t('signInForm.sendCode')}
+        isLoading={isSubmitting}
+        onPress={submitForm}
+      />
+      {isRateLimited && (
+        <Button
+          label={t('signInForm.enterExistingCode')}
+          variant="secondary"
+          onPress={form.handleSubmit(({ email }) => onCodeSent(email))}
+        />
+      )}
+    </Column>
+  );
+}

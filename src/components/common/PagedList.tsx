@@ -1,0 +1,105 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useContext, useMemo, type ReactElement, type ReactNode } from 'react';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useQueryFreshness } from '../../hooks/useQueryFreshness';
+import {
+  getItemKey,
+  getUniqueItems,
+  type ListItem,
+  type PagedQueryResult,
+} from '../../services/queryResult';
+import { sizes, spacing } from '../../theme/tokens';
+import { NextPageFooter } from './NextPageFooter';
+import { QueryFallback } from './QueryFallback';
+import { StaleMarker } from './StaleMarker';
+
+interface PagedListProps<Item> extends Omit<
+  FlashListProps<Item>,
+  'data' | 'onRefresh'
+> {
+  query: PagedQueryResult<Item>;
+  skeleton: ReactNode;
+  emptyState: ReactElement;
+  /** Replaces query.refetch on a pull, for a screen that has other queries too. */
+  onRefresh?: () => unknown;
+}
+
+/** Renders every state of an infinite query, with pull to refresh and paging. */
+export function PagedList<Item extends ListItem>({
+  query,
+  skeleton,
+  emptyState,
+  onRefresh = query.refetch,
+  ...listProps
+}: PagedListProps<Item>): ReactElement {
+  const refreshProps = usePullToRefresh(onRefresh);
+  const insets = useSafeAreaInsets();
+  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const pages = query.currentData?.pages;
+  const items = useMemo(() => getUniqueItems(pages), [pages]);
+  useQueryFreshness(query);
+
+  const contentStyle = {
+    flexGrow: 1,
+    paddingHorizontal: sizes.gutter,
+    paddingBottom: spacing.lg + (hasTabBar ? 0 : insets.bottom),
+  };
+
+  async function handleEndReached(): Promise<void> {
+    if (
+      !query.hasNextPage ||
+      query.isFetchingNextPage ||
+      query.isFetchNextPageError
+    ) {
+      return;
+    }
+    if (query.isFetching) {
+      // RTK Query ignores a page request during a poll; refetch joins that poll.
+      await query.refetch();
+    }
+    query.fetchNextPage();
+  }
+
+  return (
+    <>
+      {!query.isFetchNextPageError && !query.isFetchingNextPage && (
+        <StaleMarker query={query} style={styles.staleMarker} />
+      )}
+      <FlashList
+        data={items}
+        keyExtractor={getItemKey}
+        contentContainerStyle={contentStyle}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        // The default would leave a new first item above the visible area.
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={<RefreshControl {...refreshProps} />}
+        onEndReached={handleEndReached}
+        onEndReachedThreshold={1}
+        ItemSeparatorComponent={ItemSeparator}
+        ListEmptyComponent={
+          pages ? (
+            emptyState
+          ) : (
+            <QueryFallback query={query} skeleton={skeleton} />
+          )
+        }
+        ListFooterComponent={<NextPageFooter query={query} />}
+        {...listProps}
+      />
+    </>
+  );
+}
+
+function ItemSeparator(): ReactElement {
+  return <View style={styles.separator} />;
+}
+
+const styles = StyleSheet.create({
+  separator: { height: spacing.md },
+  staleMarker: { paddingBottom: spacing.sm },
+});

@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+
+import { BackHeader } from '../../components/common/BackHeader';
+import { Screen } from '../../components/ui/Screen';
+
+export function BidHistoryScreen(): ReactElement {
+  return (
+    <Screen>
+      <BackHeader />
+    </Screen>
+  );
+}

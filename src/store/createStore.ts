@@ -1,0 +1,64 @@
+import {
+  configureStore,
+  createListenerMiddleware,
+  isAnyOf,
+  type Store,
+} from '@reduxjs/toolkit';
+import { FLUSH, PERSIST, persistReducer, persistStore } from 'redux-persist';
+
+import { api } from '../services/api';
+import {
+  createServiceContext,
+  type ServiceOptions,
+} from '../services/serviceContext';
+import { partnerSignedIn } from './accountSlice';
+import { appBackgrounded } from './appStateSlice';
+import { sessionEnded } from './authSlice';
+import { addAuctionListeners } from './listeners/auctionListeners';
+import { addOfflineCacheListeners } from './listeners/offlineCacheListeners';
+import { addRefreshListeners } from './listeners/refreshListeners';
+import { addSessionListeners } from './listeners/sessionListeners';
+import { createPersistConfig } from './persistConfig';
+import { rootReducer } from './rootReducer';
+import { restoreSession } from './sessionThunks';
+import type { AppDispatch, RootState } from './types';
+
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+
+/** Creates the store and starts to restore the persisted state and the session. */
+export function createStore(options: ServiceOptions): AppStore {
+  const { middleware: listenerMiddleware, startListening } =
+    createListenerMiddleware<RootState, AppDispatch>();
+  const persistConfig = createPersistConfig(options.device.keyValueStorage);
+
+  const store = configureStore({
+    reducer: persistReducer(persistConfig, rootReducer),
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: createServiceContext(options) },
+        // Both checks would traverse every cached page after each action.
+        immutableCheck: false,
+        serializableCheck: {
+          ignoreState: true,
+          ignoredActions: [FLUSH, PERSIST],
+        },
+      })
+        .prepend(listenerMiddleware)
+        .concat(api.middleware),
+  });
+  const persistor = persistStore(store, null, () =>
+    store.dispatch(restoreSession()),
+  );
+
+  addSessionListeners(startListening);
+  addAuctionListeners(startListening);
+  addOfflineCacheListeners(startListening);
+  addRefreshListeners(startListening);
+  // These changes must reach storage even if the OS ends the app straight away.
+  startListening({
+    matcher: isAnyOf(partnerSignedIn, sessionEnded, appBackgrounded),
+    effect: () => persistor.flush(),
+  });
+
+  return store;
+}

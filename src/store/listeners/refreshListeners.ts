@@ -1,0 +1,29 @@
+import { appResumed } from '../appStateSlice';
+import { networkChanged, selectIsOffline } from '../connectivitySlice';
+import { probeServer, refreshAllQueries } from '../networkThunks';
+import type { StartListening } from '../types';
+
+export function addRefreshListeners(startListening: StartListening): void {
+  startListening({
+    actionCreator: appResumed,
+    effect: (_action, { dispatch }) => {
+      dispatch(probeServer());
+      dispatch(refreshAllQueries());
+    },
+  });
+
+  startListening({
+    actionCreator: networkChanged,
+    effect: (_action, { dispatch, getState }) => {
+      if (selectIsOffline(getState())) {
+        dispatch(probeServer());
+      }
+    },
+  });
+
+  startListening({
+    predicate: (_action, state, previousState) =>
+      selectIsOffline(previousState) && !selectIsOffline(state),
+    effect: (_action, { dispatch }) => dispatch(refreshAllQueries()),
+  });
+}

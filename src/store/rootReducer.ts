@@ -1,0 +1,23 @@
+import { combineSlices } from '@reduxjs/toolkit';
+
+import { api } from '../services/api';
+import { accountSlice } from './accountSlice';
+import { appearanceSlice } from './appearanceSlice';
+import { appStateSlice } from './appStateSlice';
+import { authSlice } from './authSlice';
+import { connectivitySlice } from './connectivitySlice';
+import { offlineCacheSlice } from './offlineCacheSlice';
+import { serverClockSlice } from './serverClockSlice';
+import { toastsSlice } from './toastsSlice';
+
+export const rootReducer = combineSlices(
+  api,
+  accountSlice,
+  appearanceSlice,
+  appStateSlice,
+  authSlice,
+  connectivitySlice,
+  offlineCacheSlice,
+  serverClockSlice,
+  toastsSlice,
+);
