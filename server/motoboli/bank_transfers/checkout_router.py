@@ -18,6 +18,7 @@ from motoboli.payments.gateway import CHECKOUT_RETURN_PATH
 from motoboli.payments.models import TopUp
 from motoboli.payments.pages import TEMPLATES, render_page
 from motoboli.payments.queries import get_top_up
+from motoboli.payments.service import lock_top_up
 from motoboli.wallets.models import TransactionStatus
 
 UTR_ADAPTER = TypeAdapter[str](Utr)
@@ -55,7 +56,7 @@ async def submit_utr(
     now: RequestTime,
     utr: Annotated[str, Form()] = "",
 ) -> Response:
-    top_up = await get_top_up(session, top_up_id, lock=True)
+    top_up = await lock_top_up(session, top_up_id)
     try:
         await service.report_transfer(session, top_up, UTR_ADAPTER.validate_python(utr), now)
     except ValidationError as error:
@@ -68,7 +69,6 @@ async def submit_utr(
 def _render_checkout(
     gateway: BankTransferGateway, top_up: TopUp, utr: str, error: str | None = None
 ) -> Response:
-    """Answer 200 even with an error: a web view reports any other status as a failed load."""
     return render_page(
         TEMPLATES.get_template("bank_transfer.html"),
         top_up=top_up,

@@ -1,11 +1,11 @@
-from sqlalchemy import or_
+from sqlalchemy import or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from motoboli.bank_transfers.schemas import BankTransferListQuery
 from motoboli.core.pagination import RowPage, fetch_page
 from motoboli.core.text import normalize_identifier
-from motoboli.payments.models import TopUp
+from motoboli.payments.models import BankReference, TopUp
 from motoboli.payments.queries import SELECT_TOP_UPS
 from motoboli.wallets.queries import IS_PENDING_TRANSACTION, OLDEST_FIRST
 
@@ -20,8 +20,13 @@ async def list_bank_transfers(
     statement = SELECT_REPORTED_TRANSFERS
     if query.search:
         identifier = normalize_identifier(query.search)
+        credited_id = select(BankReference.ref_id).filter_by(utr=identifier).scalar_subquery()
         statement = SELECT_TOP_UPS.where(
-            or_(TopUp.payment_reference == identifier, TopUp.claimed_utr == identifier)
+            or_(
+                TopUp.payment_reference == identifier,
+                TopUp.claimed_utr == identifier,
+                TopUp.id == credited_id,
+            )
         )
     statement = statement.options(joinedload(TopUp.partner))
     return await fetch_page(session, statement, OLDEST_FIRST, query)

@@ -11,8 +11,7 @@ from motoboli.payments.bank_references import claim_bank_reference
 from motoboli.payments.errors import UtrUsedError
 from motoboli.payments.gateway import PaymentResult
 from motoboli.payments.models import BankReference, TopUp
-from motoboli.payments.queries import get_top_up
-from motoboli.payments.service import apply_payment_result, fail_pending_top_up
+from motoboli.payments.service import apply_payment_result, fail_pending_top_up, lock_top_up
 from motoboli.wallets.models import TransactionStatus
 from motoboli.wallets.service import lock_wallet, set_transaction_status
 
@@ -37,7 +36,7 @@ async def confirm_transfer(
     confirmation: BankTransferConfirmation,
     now: datetime,
 ) -> None:
-    top_up = await get_top_up(session, top_up_id, lock=True)
+    top_up = await lock_top_up(session, top_up_id)
     if top_up.status == TransactionStatus.SUCCESS:
         raise ConflictError("This top-up has already been credited.")
     result = PaymentResult(top_up_id, confirmation.amount, is_paid=True)
@@ -50,7 +49,7 @@ async def confirm_transfer(
 async def decline_transfer(
     session: AsyncSession, operator: Partner, top_up_id: UUID, reason: str, now: datetime
 ) -> None:
-    top_up = await get_top_up(session, top_up_id, lock=True)
+    top_up = await lock_top_up(session, top_up_id)
     if top_up.status != TransactionStatus.PENDING:
         raise ConflictError("This top-up is no longer pending.")
     await fail_pending_top_up(session, top_up, reason, now)

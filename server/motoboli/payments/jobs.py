@@ -6,8 +6,12 @@ from sqlalchemy import select
 
 from motoboli.context import AppContext
 from motoboli.payments.models import TopUp
-from motoboli.payments.queries import get_top_up
-from motoboli.payments.service import RECHECK_INTERVAL, apply_payment_result, fail_pending_top_up
+from motoboli.payments.service import (
+    RECHECK_INTERVAL,
+    apply_payment_result,
+    fail_pending_top_up,
+    lock_top_up,
+)
 
 logger = logging.getLogger(__name__)
 
@@ -46,7 +50,7 @@ async def _recheck_top_up(context: AppContext, top_up_id: UUID) -> None:
         if result is not None:
             await apply_payment_result(session, result, now)
             return
-        top_up = await get_top_up(session, top_up_id, lock=True)
+        top_up = await lock_top_up(session, top_up_id)
         is_overdue = now - top_up.transaction.created_at >= PAYMENT_TIMEOUT
         if is_overdue and not top_up.is_awaiting_operator:
             await fail_pending_top_up(session, top_up, "No payment arrived within 24 hours.", now)

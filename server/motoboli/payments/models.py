@@ -48,10 +48,10 @@ class TopUp(Base):
 
 
 class BankReference(Base):
-    """A UTR that has been accepted as a top-up or as the payment for a sale."""
+    """A UTR that has been accepted for a top-up, a withdrawal or the payment of a sale."""
 
     __tablename__ = "bank_references"
 
     utr: Mapped[str] = mapped_column(primary_key=True)
-    # The id of the top-up or of the sale's auction.
+    # The id of the top-up, the withdrawal or the sale's auction.
     ref_id: Mapped[UUID]

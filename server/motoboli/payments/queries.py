@@ -14,11 +14,8 @@ RESULT_DISPLAY_PERIOD = timedelta(hours=24)
 SELECT_TOP_UPS = select(TopUp).join(TopUp.transaction).options(contains_eager(TopUp.transaction))
 
 
-async def get_top_up(session: AsyncSession, top_up_id: UUID, *, lock: bool = False) -> TopUp:
-    """Lock order: the top-up with its transaction, then the wallet."""
+async def get_top_up(session: AsyncSession, top_up_id: UUID) -> TopUp:
     statement = SELECT_TOP_UPS.where(TopUp.id == top_up_id)
-    if lock:
-        statement = statement.with_for_update(key_share=True)
     top_up = await session.scalar(statement.execution_options(populate_existing=True))
     if top_up is None:
         raise NotFoundError("top-up")

@@ -32,7 +32,7 @@ async def create_top_up(
     if claim.is_repeat:
         return await get_top_up(session, top_up_id)
 
-    # Call the provider before locking the wallet, so that a slow provider delays no bid.
+    # Call the provider first, so that the wallet is not locked during a network request.
     checkout_url = await gateway.start_checkout(top_up_id, request.amount)
     wallet = await lock_wallet(session, partner_id)
     await check_no_deletion_request(session, partner_id)
@@ -59,9 +59,19 @@ async def create_top_up(
     return top_up
 
 
+async def lock_top_up(session: AsyncSession, top_up_id: UUID) -> TopUp:
+    """Lock the wallet, which guards all its top-ups, and read the top-up again under that lock.
+
+    Locking the top-up's own rows first would deadlock with erasure, which starts at the wallet.
+    """
+    top_up = await get_top_up(session, top_up_id)
+    await lock_wallet(session, top_up.partner_id)
+    return await get_top_up(session, top_up_id)
+
+
 async def apply_payment_result(session: AsyncSession, result: PaymentResult, now: datetime) -> None:
     """Credit or fail a top-up, at most once. Callbacks, re-checks and operators all call this."""
-    top_up = await get_top_up(session, result.top_up_id, lock=True)
+    top_up = await lock_top_up(session, result.top_up_id)
     if result.amount != top_up.amount:
         raise AmountMismatchError(top_up.amount)
     if not result.is_paid:
@@ -69,7 +79,6 @@ async def apply_payment_result(session: AsyncSession, result: PaymentResult, now
     elif top_up.status != TransactionStatus.SUCCESS:
         top_up.transaction.failure_reason = None
         await _finish_top_up(session, top_up, TransactionStatus.SUCCESS, now)
-        await reopen_completed_deletion(session, top_up.partner_id, now)
 
 
 async def fail_pending_top_up(
@@ -89,3 +98,4 @@ async def _finish_top_up(
     top_up.next_check_at = None
     top_up.updated_at = now
     await notify_partners(session, [top_up.partner_id], build_result_notification(top_up), now)
+    await reopen_completed_deletion(session, top_up.partner_id, now)
