@@ -420,6 +420,7 @@ def upgrade() -> None:
         sa.Column("failure_reason", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("posted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reversed_at", sa.DateTime(timezone=True), nullable=True),
         sa.CheckConstraint("amount > 0", name=op.f("wallet_transactions_amount_check")),
         sa.ForeignKeyConstraint(
             ["partner_id"], ["wallets.partner_id"], name=op.f("wallet_transactions_partner_id_fkey")

@@ -61,3 +61,5 @@ class WalletTransaction(Base):
     created_at: Mapped[datetime]
     # The time at which amount entered the balance; NULL while it is not part of the balance.
     posted_at: Mapped[datetime | None]
+    # The time at which a declined withdrawal, debited at created_at, returned to the balance.
+    reversed_at: Mapped[datetime | None]

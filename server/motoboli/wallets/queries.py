@@ -31,14 +31,15 @@ async def list_transactions(
     return await fetch_page(session, statement, NEWEST_FIRST, query)
 
 
-async def list_posted_transactions(
+async def list_statement_transactions(
     session: AsyncSession, partner_id: UUID, start: datetime, end: datetime
 ) -> Sequence[Row[WalletTransaction, Auction]]:
+    """List what was posted from start to end, and declined withdrawals that were pending then."""
+    is_posted = (WalletTransaction.posted_at >= start) & (WalletTransaction.posted_at < end)
+    was_pending = (WalletTransaction.reversed_at >= start) & (WalletTransaction.created_at < end)
     statement = SELECT_TRANSACTIONS.where(
-        WalletTransaction.partner_id == partner_id,
-        WalletTransaction.posted_at >= start,
-        WalletTransaction.posted_at < end,
-    ).order_by(WalletTransaction.posted_at, WalletTransaction.sequence_number)
+        WalletTransaction.partner_id == partner_id, is_posted | was_pending
+    ).order_by(WalletTransaction.sequence_number)
     return (await session.execute(statement)).all()
 
 

@@ -18,13 +18,9 @@ SELECT_PENDING_WITHDRAWALS = SELECT_WITHDRAWALS.where(IS_PENDING_TRANSACTION)
 SELECT_COMPLETED = SELECT_WITHDRAWALS.where(WalletTransaction.status == TransactionStatus.SUCCESS)
 
 
-async def lock_withdrawal(session: AsyncSession, withdrawal_id: UUID) -> Withdrawal:
-    """Lock order: the withdrawal with its transaction, then the wallet."""
-    withdrawal = await session.scalar(
-        SELECT_WITHDRAWALS.where(Withdrawal.id == withdrawal_id)
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    )
+async def get_withdrawal(session: AsyncSession, withdrawal_id: UUID) -> Withdrawal:
+    statement = SELECT_WITHDRAWALS.where(Withdrawal.id == withdrawal_id)
+    withdrawal = await session.scalar(statement.execution_options(populate_existing=True))
     if withdrawal is None:
         raise NotFoundError("withdrawal")
     return withdrawal

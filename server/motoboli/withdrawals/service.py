@@ -11,12 +11,13 @@ from motoboli.notifications.service import notify_partners
 from motoboli.partners.errors import EmailUnconfirmedError
 from motoboli.partners.models import Partner
 from motoboli.partners.queries import get_suspended_partner
+from motoboli.payments.bank_references import claim_bank_reference
 from motoboli.wallets.errors import InsufficientBalanceError
 from motoboli.wallets.models import TransactionStatus, TransactionType, Wallet
 from motoboli.wallets.service import lock_wallet, record_transaction, set_transaction_status
 from motoboli.withdrawals.messages import build_result_notification
 from motoboli.withdrawals.models import Withdrawal
-from motoboli.withdrawals.queries import has_paid_account, lock_withdrawal
+from motoboli.withdrawals.queries import get_withdrawal, has_paid_account
 from motoboli.withdrawals.schemas import BankAccount, FullWithdrawalRequest, WithdrawalRequest
 
 
@@ -27,7 +28,7 @@ async def request_withdrawal(
         raise EmailUnconfirmedError
     claim = await claim_idempotency_key(session, partner.id, "/withdrawals", request, now)
     if claim.is_repeat:
-        return await lock_withdrawal(session, claim.resource_id)
+        return await get_withdrawal(session, claim.resource_id)
     wallet = await lock_wallet(session, partner.id)
     if request.amount > wallet.available:
         message = f"You can withdraw up to {format_rupees(wallet.available)}"
@@ -47,7 +48,7 @@ async def file_full_withdrawal(
     route = f"/partners/{partner_id}/withdrawals"
     claim = await claim_idempotency_key(session, operator.id, route, request, now)
     if claim.is_repeat:
-        return await lock_withdrawal(session, claim.resource_id)
+        return await get_withdrawal(session, claim.resource_id)
     partner = await get_suspended_partner(session, partner_id)
     wallet = await lock_wallet(session, partner.id)
     if wallet.available == 0:
@@ -62,6 +63,7 @@ async def complete_withdrawal(
     withdrawal = await _lock_pending_withdrawal(session, withdrawal_id)
     withdrawal.transaction.bank_reference = utr
     await _finish_withdrawal(session, withdrawal, TransactionStatus.SUCCESS, now)
+    await claim_bank_reference(session, utr, withdrawal_id)
     record_action(session, operator, "complete_withdrawal", withdrawal_id, now)
 
 
@@ -70,6 +72,7 @@ async def decline_withdrawal(
 ) -> None:
     withdrawal = await _lock_pending_withdrawal(session, withdrawal_id)
     withdrawal.transaction.failure_reason = reason
+    withdrawal.transaction.reversed_at = now
     await _finish_withdrawal(session, withdrawal, TransactionStatus.FAILED, now)
     record_action(session, operator, "decline_withdrawal", withdrawal_id, now)
 
@@ -102,7 +105,10 @@ async def _debit_wallet(
 
 
 async def _lock_pending_withdrawal(session: AsyncSession, withdrawal_id: UUID) -> Withdrawal:
-    withdrawal = await lock_withdrawal(session, withdrawal_id)
+    """Lock the wallet, which guards all its withdrawals, and read the status under that lock."""
+    withdrawal = await get_withdrawal(session, withdrawal_id)
+    await lock_wallet(session, withdrawal.partner_id)
+    await session.refresh(withdrawal.transaction)
     if withdrawal.status != TransactionStatus.PENDING:
         raise ConflictError("This withdrawal has already been completed or declined.")
     return withdrawal
