@@ -1458,6 +1458,7 @@ export type PostponedDeletion = {
   deadlineAt: string;
   partner: PartnerContact;
   blockers: ErasureBlocker[];
+  paymentReference: string | null;
 };
 export type PagePostponedDeletion = {
   items: PostponedDeletion[];

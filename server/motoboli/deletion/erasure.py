@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, update
+from sqlalchemy import delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from motoboli.auth.codes import reset_sign_in_state
@@ -42,6 +42,12 @@ async def erase_account(session: AsyncSession, signer: Signer, partner_id: UUID)
     )
     for statement in statements:
         await session.execute(statement.filter_by(partner_id=partner_id))
+
+    # An operator's key for a withdrawal that they filed holds a hash of the bank details.
+    withdrawal_ids = select(Withdrawal.id).filter_by(partner_id=partner_id)
+    await session.execute(
+        delete(IdempotencyKey).where(IdempotencyKey.resource_id.in_(withdrawal_ids))
+    )
 
 
 def _erase_partner_fields(partner: Partner) -> None:

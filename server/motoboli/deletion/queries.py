@@ -1,4 +1,3 @@
-from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
@@ -11,9 +10,10 @@ from motoboli.core.pagination import PageQuery, RowPage, SortOrder, fetch_page
 from motoboli.deletion.models import DeletionRequest
 from motoboli.deletion.rules import ErasureBlocker
 from motoboli.partners.models import Partner
+from motoboli.payments.models import TopUp
 from motoboli.sales.models import Sale
 from motoboli.sales.queries import IS_UNFINISHED_SALE
-from motoboli.wallets.models import TransactionType, Wallet, WalletTransaction
+from motoboli.wallets.models import TransactionStatus, TransactionType, Wallet, WalletTransaction
 from motoboli.wallets.queries import IS_PENDING_TRANSACTION
 
 HAS_PENDING = exists().where(WalletTransaction.partner_id == Partner.id, IS_PENDING_TRANSACTION)
@@ -33,6 +33,14 @@ IS_BLOCKED = or_(*BLOCKER_CONDITIONS.values())
 BLOCKER_NAMES = func.array_remove(
     array([case((condition, name.value)) for name, condition in BLOCKER_CONDITIONS.items()]), None
 )
+LATEST_PAYMENT_REFERENCE = (
+    select(TopUp.payment_reference)
+    .join(TopUp.transaction)
+    .where(TopUp.partner_id == Partner.id, WalletTransaction.status != TransactionStatus.FAILED)
+    .order_by(TopUp.updated_at.desc())
+    .limit(1)
+    .scalar_subquery()
+)
 OLDEST_FIRST = SortOrder(DeletionRequest.requested_at, DeletionRequest.id)
 
 
@@ -41,14 +49,13 @@ async def find_deletion_request(session: AsyncSession, partner_id: UUID) -> Dele
     return requests.one_or_none()
 
 
-async def list_erasable_partner_ids(session: AsyncSession, now: datetime) -> Sequence[UUID]:
-    statement = select(Partner.id).where(Partner.removal_at <= now, ~IS_BLOCKED)
-    return (await session.scalars(statement)).all()
+def select_erasable_partner_ids(now: datetime) -> Select[UUID]:
+    return select(Partner.id).where(Partner.removal_at <= now, ~IS_BLOCKED)
 
 
-def select_postponed_deletions(now: datetime) -> Select[DeletionRequest, list[str]]:
+def select_postponed_deletions(now: datetime) -> Select[DeletionRequest, list[str], str]:
     return (
-        select(DeletionRequest, BLOCKER_NAMES)
+        select(DeletionRequest, BLOCKER_NAMES, LATEST_PAYMENT_REFERENCE)
         .join(DeletionRequest.partner)
         .options(contains_eager(DeletionRequest.partner))
         .where(Partner.removal_at <= now, IS_BLOCKED)
@@ -57,5 +64,5 @@ def select_postponed_deletions(now: datetime) -> Select[DeletionRequest, list[st
 
 async def list_postponed_deletions(
     session: AsyncSession, query: PageQuery, now: datetime
-) -> RowPage[DeletionRequest, list[str]]:
+) -> RowPage[DeletionRequest, list[str], str]:
     return await fetch_page(session, select_postponed_deletions(now), OLDEST_FIRST, query)

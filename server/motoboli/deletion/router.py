@@ -46,6 +46,10 @@ async def list_postponed_deletions(
     return requests.build_page(_build_postponed_deletion, now)
 
 
-def _build_postponed_deletion(request: DeletionRequest, blockers: list[str]) -> PostponedDeletion:
+def _build_postponed_deletion(
+    request: DeletionRequest, blockers: list[str], payment_reference: str | None
+) -> PostponedDeletion:
     fields = DeletionRequestDetail.read_fields(request)
-    return PostponedDeletion(**fields, partner=request.partner, blockers=blockers)
+    return PostponedDeletion(
+        **fields, partner=request.partner, blockers=blockers, payment_reference=payment_reference
+    )

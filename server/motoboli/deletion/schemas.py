@@ -19,5 +19,8 @@ class DeletionRequestDetail(ApiModel):
 
 
 class PostponedDeletion(DeletionRequestDetail):
+    """paymentReference belongs to the latest top-up. It traces the payer of an erased account."""
+
     partner: PartnerContact
     blockers: list[ErasureBlocker]
+    payment_reference: str | None

@@ -58,7 +58,7 @@ async def check_no_deletion_request(session: AsyncSession, partner_id: UUID) -> 
 
 
 async def reopen_completed_deletion(session: AsyncSession, partner_id: UUID, now: datetime) -> None:
-    """Put an erased account that has just been credited in the operators' queue."""
+    """Schedule an erased account for erasure again. A balance puts it in the operators' queue."""
     request = await find_deletion_request(session, partner_id)
     if request is not None and request.status == DeletionStatus.DONE:
         request.status = DeletionStatus.OPEN

@@ -22,6 +22,8 @@ def build_status_notification(sale: Sale) -> NotificationContent:
         SaleStatus.FORFEITED: ("Sale ended", f"was not paid for. The {deposit} deposit is kept."),
         SaleStatus.REFUNDED: ("Sale refunded", f"is cancelled. {deposit} is back in your wallet."),
     }[sale.status]
+    if sale.status == SaleStatus.REFUNDED and sale.paid_at is not None and sale.balance > 0:
+        message += f" Our team will return the other {format_rupees(sale.balance)} separately."
     return NotificationContent(
         NotificationKind.SALE_UPDATED,
         f"{title}: {sale.auction.vehicle_name}",
