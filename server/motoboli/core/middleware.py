@@ -8,6 +8,7 @@ from starlette.datastructures import Headers, MutableHeaders
 from starlette.exceptions import HTTPException
 from starlette.requests import Request
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
+from starlette.websockets import WebSocketClose
 
 from motoboli.core.error_handlers import create_error_response
 from motoboli.core.errors import ForbiddenError
@@ -62,7 +63,9 @@ class HttpsOnlyMiddleware:
                 MutableHeaders(scope=message)["Strict-Transport-Security"] = "max-age=31536000"
             await send(message)
 
-        if scope.get("scheme") in ("http", "ws") and scope["path"] not in HEALTH_PATHS:
+        if scope.get("scheme") == "ws":
+            await WebSocketClose()(scope, receive, send)
+        elif scope.get("scheme") == "http" and scope["path"] not in HEALTH_PATHS:
             response = create_error_response(ForbiddenError("MotoBoli needs an HTTPS connection."))
             await response(scope, receive, send)
         else:
