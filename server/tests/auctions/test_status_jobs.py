@@ -1,0 +1,86 @@
+from datetime import timedelta
+
+import pytest
+
+from tests.support.auctions import create_scheduled_auction, get_time, list_ids
+from tests.support.row_locks import hold_row_lock
+
+
+@pytest.mark.parametrize(
+    ("field_name", "offset_microseconds", "expected_status"),
+    [
+        ("startAt", -1, "scheduled"),
+        ("startAt", 0, "live"),
+        ("endAt", -1, "live"),
+        ("endAt", 0, "closed"),
+    ],
+)
+async def test_status_follows_the_server_clock(
+    market, operator, field_name, offset_microseconds, expected_status
+):
+    auction = await create_scheduled_auction(market)
+    market.clock.time = get_time(auction, field_name) + timedelta(microseconds=offset_microseconds)
+
+    await market.run_jobs()
+
+    assert (await operator.get_auction(auction))["status"] == expected_status
+
+
+async def test_each_transition_increases_the_version(market, operator):
+    auction = await create_scheduled_auction(market)
+    versions = [auction["version"]]
+
+    for field_name in "startAt", "endAt":
+        market.clock.time = get_time(auction, field_name)
+        await market.run_jobs()
+        versions.append((await operator.get_auction(auction))["version"])
+
+    assert versions[0] < versions[1] < versions[2]
+
+
+async def test_one_run_catches_up_after_downtime(market, live_auction, operator):
+    missed_auction = await create_scheduled_auction(market)
+    running_auction = await market.create_auction(start_delay=timedelta(hours=3))
+    market.advance_clock(hours=3, minutes=30)
+
+    await market.run_jobs()
+
+    closed_auctions = await operator.list_items("/auctions", status="closed")
+    assert list_ids(closed_auctions) == list_ids([missed_auction, live_auction])
+    assert list_ids(await operator.list_items("/auctions")) == [running_auction["id"]]
+
+
+async def test_late_close_is_dated_at_the_end_time(market, live_auction, operator):
+    market.advance_clock(hours=5)
+
+    await market.run_jobs()
+
+    assert (await operator.get_auction(live_auction))["closedAt"] == live_auction["endAt"]
+
+
+async def test_locked_auction_does_not_delay_the_others(market, live_auction, operator):
+    other_auction = await market.create_auction(duration=timedelta(hours=2))
+
+    async with hold_row_lock(market, "auctions", live_auction):
+        await market.close_auction(other_auction)
+
+    closed_auctions = await operator.list_items("/auctions", status="closed")
+    assert list_ids(closed_auctions) == [other_auction["id"]]
+
+
+async def test_failed_close_blocks_no_other_and_is_retried(market, live_auction, first_bidder):
+    other_auction = await market.create_auction(duration=timedelta(hours=2))
+    await first_bidder.place_bid(live_auction, 66_666)
+    await first_bidder.place_bid(other_auction, 50_000)
+    await market.execute_sql("ALTER TABLE sales ADD CONSTRAINT fault CHECK (price <> 66666)")
+
+    try:
+        await market.close_auction(other_auction)
+    finally:
+        await market.execute_sql("ALTER TABLE sales DROP CONSTRAINT fault")
+    wins_before_retry = await first_bidder.list_items("/bids/mine", status="won")
+    await market.run_jobs()
+
+    wins_after_retry = await first_bidder.list_items("/bids/mine", status="won")
+    assert list_ids(wins_before_retry) == [other_auction["id"]]
+    assert list_ids(wins_after_retry) == list_ids([other_auction, live_auction])

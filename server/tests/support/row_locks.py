@@ -1,0 +1,34 @@
+"""Makes a race deterministic: requests queue for a row lock that the test holds."""
+
+import asyncio
+from contextlib import asynccontextmanager
+
+from sqlalchemy import text
+
+QUEUE_TIMEOUT_SECONDS = 30
+COUNT_BLOCKED_CONNECTIONS = """
+    SELECT count(*) FROM pg_stat_activity
+    WHERE datname = current_database() AND wait_event_type = 'Lock'
+"""
+
+
+@asynccontextmanager
+async def hold_row_lock(market, table_name, resource):
+    """Lock the row of resource for the block, and yield queue_request.
+
+    queue_request starts a coroutine and returns its task once it waits for a lock. PostgreSQL
+    grants the lock to the first of the queued requests first.
+    """
+    tasks = []
+
+    async def queue_request(coroutine):
+        tasks.append(asyncio.create_task(coroutine))
+        async with asyncio.timeout(QUEUE_TIMEOUT_SECONDS):
+            while await market.execute_sql(COUNT_BLOCKED_CONNECTIONS) != [(len(tasks),)]:
+                assert not tasks[-1].done(), f"The request took no lock: {tasks[-1].result()}"
+        return tasks[-1]
+
+    async with market.context.database.begin_transaction() as session:
+        statement = text(f"SELECT FROM {table_name} WHERE id = :id FOR NO KEY UPDATE")
+        await session.execute(statement, {"id": resource["id"]})
+        yield queue_request
