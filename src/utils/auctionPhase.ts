@@ -1,0 +1,38 @@
+/** A bid in this period before endAt extends the auction. */
+export const EXTENSION_WINDOW_MS = 120_000;
+
+export interface AuctionTiming {
+  status: 'scheduled' | 'live' | 'closed' | 'cancelled';
+  startAt: string;
+  endAt: string;
+}
+
+/**
+ * `opening` and `confirming` last from startAt or endAt until the server reports
+ * the new status. `closing` is the extension window.
+ */
+export type AuctionPhase =
+  | 'upcoming'
+  | 'opening'
+  | 'live'
+  | 'closing'
+  | 'confirming'
+  | 'closed'
+  | 'cancelled';
+
+export function getAuctionPhase(
+  { status, startAt, endAt }: AuctionTiming,
+  nowMs: number,
+): AuctionPhase {
+  if (status === 'closed' || status === 'cancelled') {
+    return status;
+  }
+  if (status === 'scheduled') {
+    return nowMs < Date.parse(startAt) ? 'upcoming' : 'opening';
+  }
+  const remainingMs = Date.parse(endAt) - nowMs;
+  if (remainingMs <= 0) {
+    return 'confirming';
+  }
+  return remainingMs <= EXTENSION_WINDOW_MS ? 'closing' : 'live';
+}
