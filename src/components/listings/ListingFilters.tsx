@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../theme/tokens';
+import { Column } from '../ui/Column';
+import { Row } from '../ui/Row';
+import { SearchField } from '../ui/SearchField';
+import { Text } from '../ui/Text';
+import { TextLink } from '../ui/TextLink';
+
+interface ListingFiltersProps {
+  searchText: string;
+  allOperators: boolean;
+  onSearchTextChange: (searchText: string) => void;
+  onAllOperatorsChange: (allOperators: boolean) => void;
+}
+
+export function ListingFilters({
+  searchText,
+  allOperators,
+  onSearchTextChange,
+  onAllOperatorsChange,
+}: ListingFiltersProps): ReactElement {
+  const { t } = useTranslation('listing');
+  const scope = allOperators ? 'all' : 'own';
+
+  return (
+    <Column gap="md" style={styles.filters}>
+      <SearchField
+        label={t('list.search')}
+        placeholder={t('list.searchPlaceholder')}
+        clearLabel={t('list.clearSearch')}
+        value={searchText}
+        onChangeText={onSearchTextChange}
+      />
+      <Row justify="space-between" gap="sm" wrap>
+        <Text variant="small" tone="muted">
+          {t(`list.scopes.${scope}.title`)}
+        </Text>
+        <TextLink
+          variant="label"
+          label={t(`list.scopes.${scope}.toggle`)}
+          onPress={() => onAllOperatorsChange(!allOperators)}
+        />
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { paddingBottom: spacing.md },
+});
