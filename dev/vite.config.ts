@@ -49,7 +49,7 @@ function createWorkletsPlugin(): Plugin {
 }
 
 export default defineConfig(({ mode }) => ({
-  root: __dirname,
+  root: import.meta.dirname,
   plugins: [createWorkletsPlugin(), react()],
   define: {
     __API_URL__: JSON.stringify(apiUrl),
@@ -62,7 +62,7 @@ export default defineConfig(({ mode }) => ({
   },
   optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes } },
   build: {
-    outDir: path.join(__dirname, '../build/preview'),
+    outDir: path.join(import.meta.dirname, '../build/preview'),
     emptyOutDir: true,
     reportCompressedSize: false,
     rolldownOptions: { moduleTypes },

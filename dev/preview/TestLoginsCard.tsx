@@ -26,7 +26,7 @@ export function TestLoginsCard({
   return (
     <section className="card logins">
       <h2>Test logins</h2>
-      <p>Choose one to sign in. Each browser tab keeps its own account.</p>
+      <p>Click to sign in. Each tab has its own account.</p>
       <ul>
         {accounts.map(({ email, description }) => (
           <li key={email}>

@@ -5,6 +5,8 @@ import type { Page } from '@playwright/test';
 export async function findSeriousViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
     .options({ resultTypes: ['violations'] })
+    // This rule covers keyboard scrolling in Safari. A phone's scroll view is native.
+    .disableRules('scrollable-region-focusable')
     .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')

@@ -6,12 +6,21 @@ import { findSeriousViolations } from './accessibility';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../build/screenshots');
 
-// The last variant is the suite's default, so a test continues in it.
+const LARGE_PHONE = {
+  viewport: { width: 390, height: 844 },
+  insets: { top: 47, bottom: 34 },
+};
+const SMALL_PHONE = {
+  viewport: { width: 320, height: 568 },
+  insets: { top: 20, bottom: 0 },
+};
+
+// The last variant has the suite's default size and scheme, so a test continues in it.
 const VARIANTS = [
-  { colorScheme: 'dark', width: 390, height: 844 },
-  { colorScheme: 'dark', width: 320, height: 568 },
-  { colorScheme: 'light', width: 320, height: 568 },
-  { colorScheme: 'light', width: 390, height: 844 },
+  { colorScheme: 'dark', ...LARGE_PHONE },
+  { colorScheme: 'dark', ...SMALL_PHONE },
+  { colorScheme: 'light', ...SMALL_PHONE },
+  { colorScheme: 'light', ...LARGE_PHONE },
 ] as const;
 
 /** Saves screenshots to filePath until two consecutive ones are identical. */
@@ -46,10 +55,12 @@ async function saveStableScreenshot(
  * and fails the test if axe finds a serious violation in any of them.
  */
 export async function captureScreen(page: Page, name: string): Promise<void> {
-  for (const { colorScheme, width, height } of VARIANTS) {
-    const fileName = `${name}-${colorScheme}-${width}.png`;
+  const devTools = await page.context().newCDPSession(page);
+  for (const { colorScheme, viewport, insets } of VARIANTS) {
+    const fileName = `${name}-${colorScheme}-${viewport.width}.png`;
     await page.emulateMedia({ colorScheme });
-    await page.setViewportSize({ width, height });
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    await page.setViewportSize(viewport);
     await saveStableScreenshot(page, path.join(OUTPUT_DIRECTORY, fileName));
     expect
       .soft(await findSeriousViolations(page), `axe violations in ${fileName}`)
