@@ -2,12 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { PagedList } from '../../../src/components/common/PagedList';
+import { usePollingOptions } from '../../../src/hooks/usePollingOptions';
 import { api } from '../../../src/services/api';
 import { buildAuction } from '../../support/factories/auctions';
 import { buildPage } from '../../support/factories/pages';
 import { FakeApi } from '../../support/FakeApi';
 import { renderWithProviders } from '../../support/renderWithProviders';
-import { flushUpdates } from '../../support/timers';
+import { advanceTime, flushUpdates } from '../../support/timers';
 import { pressButton, pullToRefresh } from '../../support/userActions';
 
 const firstAuction = buildAuction({ id: 'first' });
@@ -16,7 +17,10 @@ const secondAuction = buildAuction({ id: 'second' });
 function AuctionIdList() {
   return (
     <PagedList
-      query={api.useAuctionsInfiniteQuery({ status: 'live' })}
+      query={api.useAuctionsInfiniteQuery(
+        { status: 'live' },
+        usePollingOptions(),
+      )}
       renderItem={({ item }) => <Text>{item.id}</Text>}
       skeleton={null}
       emptyState={<Text>Empty</Text>}
@@ -72,4 +76,21 @@ it('refetches on a pull', async () => {
   await pullToRefresh();
 
   expect(screen.getByText('first')).toBeOnTheScreen();
+});
+
+it('marks two loaded pages as stale after a failed poll', async () => {
+  const fakeApi = new FakeApi();
+  fakeApi.setResponse('GET /auctions', ({ params }) =>
+    params.cursor === 'next'
+      ? buildPage([secondAuction])
+      : buildPage([firstAuction], 'next'),
+  );
+  await renderList(fakeApi);
+  await screen.findByText('second');
+  fakeApi.isReachable = false;
+
+  await advanceTime(30_000);
+
+  expect(screen.getByText(/Could not refresh/)).toBeOnTheScreen();
+  expect(screen.queryByText('Retry')).not.toBeOnTheScreen();
 });

@@ -12,13 +12,10 @@ export function addRefreshListeners(startListening: StartListening): void {
     },
   });
 
+  // The first report comes at launch, so the clock is synchronised before sign-in.
   startListening({
     actionCreator: networkChanged,
-    effect: (_action, { dispatch, getState }) => {
-      if (selectIsOffline(getState())) {
-        dispatch(probeServer());
-      }
-    },
+    effect: (_action, { dispatch }) => dispatch(probeServer()),
   });
 
   startListening({
