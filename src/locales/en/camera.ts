@@ -11,7 +11,7 @@ export const camera = {
     hint: 'Turn the phone sideways to fit the whole bike',
     remaining_one: '{{count}} photo left',
     remaining_other: '{{count}} photos left',
-    limitReached: 'Remove a photo from the listing to take another',
+    limitReached: 'Remove a photo to take another',
     failed: 'The photo was not saved. Try again.',
   },
   video: {
@@ -20,7 +20,7 @@ export const camera = {
     hint: 'Walk around the bike with its engine running',
     remaining_one: '{{count}} video left',
     remaining_other: '{{count}} videos left',
-    limitReached: 'Remove a video from the listing to record another',
+    limitReached: 'Remove a video to record another',
     failed: 'The video was not saved. Try again.',
   },
   addedCount: '{{count}} added to the listing',
