@@ -1,1 +1,58 @@
-export const inspection = {} as const;
+export const inspection = {
+  parts: {
+    engine: 'Engine',
+    body: 'Body',
+    tyres: 'Tyres',
+    brakes: 'Brakes',
+    suspension: 'Suspension',
+    electricals: 'Electricals',
+  },
+  grades: { good: 'Good', fair: 'Fair', poor: 'Poor' },
+  notChecked: 'Not checked',
+  engineStarts: { label: 'Engine starts', yes: 'Yes', no: 'No' },
+  rcStatus: {
+    original: 'Original RC',
+    duplicate: 'Duplicate RC',
+    missing: 'RC missing',
+  },
+  loanStatus: {
+    none: 'No loan',
+    noc_available: 'NOC available',
+    noc_pending: 'NOC pending',
+    active: 'Active loan',
+  },
+  documents: {
+    rc: 'Registration certificate',
+    loan: 'Loan',
+    insurance: 'Insurance',
+    challans: 'Challans',
+    keys: 'Keys',
+  },
+  documentNotChecked: {
+    rc: 'RC not checked',
+    loan: 'Loan not checked',
+    insurance: 'Insurance not checked',
+    challans: 'Challans not checked',
+    keys: 'Keys not checked',
+  },
+  insurance: {
+    valid: 'Insured',
+    validUntil: 'Valid until {{date}}',
+    expired: 'Insurance expired',
+    expiredOn: 'Expired on {{date}}',
+  },
+  challans: { none: 'No challans', pending: 'Challans {{amount}}' },
+  keys: {
+    none: 'No keys',
+    count_one: '{{count}} key',
+    count_other: '{{count}} keys',
+  },
+  conditionTitle: 'Condition',
+  documentsTitle: 'Documents',
+  fullReport: 'Full report',
+  seePhoto: 'See photo',
+  seePhotoOf: 'See photo: {{part}}',
+  reportTitle: 'Inspection report',
+  reportNote:
+    'Our team records what it sees when the vehicle is listed. “Not checked” means that nobody has looked, so allow for it in your bid.',
+} as const;
