@@ -3,11 +3,12 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, update
+from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from motoboli.audit.service import record_action
 from motoboli.bids.queries import count_leading_bids
+from motoboli.core.errors import UnauthenticatedError
 from motoboli.deletion.errors import DeletionPendingError, LeadingAuctionError, WalletNotEmptyError
 from motoboli.deletion.models import DeletionRequest, DeletionStatus
 from motoboli.deletion.queries import find_deletion_request
@@ -46,9 +47,12 @@ async def file_deletion_request(
 
 async def cancel_deletion(session: AsyncSession, partner_id: UUID) -> None:
     await lock_wallet(session, partner_id)
-    await session.execute(
-        delete(DeletionRequest).filter_by(partner_id=partner_id, status=DeletionStatus.OPEN)
-    )
+    request = await find_deletion_request(session, partner_id)
+    if request is None:
+        return
+    if request.status == DeletionStatus.DONE:
+        raise UnauthenticatedError("This account has already been deleted.")
+    await session.delete(request)
     await _set_removal_time(session, partner_id, None)
 
 
