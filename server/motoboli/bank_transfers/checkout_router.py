@@ -43,7 +43,7 @@ Gateway = Annotated[BankTransferGateway, Depends(require_signed_checkout)]
 @router.get(CHECKOUT_PATH)
 async def show_checkout_page(top_up_id: UUID, gateway: Gateway, session: ReadSession) -> Response:
     top_up = await get_top_up(session, top_up_id)
-    if top_up.status != TransactionStatus.PENDING:
+    if top_up.status == TransactionStatus.SUCCESS:
         return RedirectResponse(CHECKOUT_RETURN_PATH, HTTPStatus.SEE_OTHER)
     return _render_checkout(gateway, top_up, top_up.claimed_utr or "")
 
@@ -57,6 +57,8 @@ async def submit_utr(
     utr: Annotated[str, Form()] = "",
 ) -> Response:
     top_up = await lock_top_up(session, top_up_id)
+    if top_up.status == TransactionStatus.SUCCESS:
+        return RedirectResponse(CHECKOUT_RETURN_PATH, HTTPStatus.SEE_OTHER)
     try:
         await service.report_transfer(session, top_up, UTR_ADAPTER.validate_python(utr), now)
     except ValidationError as error:

@@ -17,9 +17,8 @@ from motoboli.wallets.service import lock_wallet, set_transaction_status
 
 
 async def report_transfer(session: AsyncSession, top_up: TopUp, utr: str, now: datetime) -> None:
-    """Put the locked top_up in the operators' queue, even if it expired while its page was open."""
-    if top_up.status == TransactionStatus.SUCCESS:
-        return
+    """Put the locked top_up in the operators' queue, even if it has expired or was declined."""
+    _check_not_credited(top_up)
     if await session.get(BankReference, utr):
         raise UtrUsedError
     wallet = await lock_wallet(session, top_up.partner_id)
@@ -37,8 +36,7 @@ async def confirm_transfer(
     now: datetime,
 ) -> None:
     top_up = await lock_top_up(session, top_up_id)
-    if top_up.status == TransactionStatus.SUCCESS:
-        raise ConflictError("This top-up has already been credited.")
+    _check_not_credited(top_up)
     result = PaymentResult(top_up_id, confirmation.amount, is_paid=True)
     await apply_payment_result(session, result, now)
     await claim_bank_reference(session, confirmation.utr, top_up_id)
@@ -54,3 +52,8 @@ async def decline_transfer(
         raise ConflictError("This top-up is no longer pending.")
     await fail_pending_top_up(session, top_up, reason, now)
     record_action(session, operator, "decline_bank_transfer", top_up_id, now)
+
+
+def _check_not_credited(top_up: TopUp) -> None:
+    if top_up.status == TransactionStatus.SUCCESS:
+        raise ConflictError("This top-up has already been credited.")

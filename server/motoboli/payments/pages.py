@@ -1,5 +1,7 @@
 """Renders the checkout pages that the app shows in its web view."""
 
+from secrets import token_urlsafe
+
 from fastapi.responses import HTMLResponse
 from jinja2 import Environment, PackageLoader, StrictUndefined, Template
 
@@ -11,13 +13,17 @@ TEMPLATES = Environment(
 )
 TEMPLATES.filters["rupees"] = format_rupees
 
-PAGE_HEADERS = {
-    "Cache-Control": "no-store",
-    "Content-Security-Policy": "default-src 'none'; style-src 'unsafe-inline'; form-action 'self'",
-    "Referrer-Policy": "no-referrer",
-}
+CONTENT_POLICY = (
+    "default-src 'none'; style-src 'unsafe-inline'; font-src 'self'; form-action 'self'"
+)
 
 
 def render_page(template: Template, **variables: object) -> HTMLResponse:
-    html = template.render(return_path=CHECKOUT_RETURN_PATH, **variables)
-    return HTMLResponse(html, headers=PAGE_HEADERS)
+    nonce = token_urlsafe()
+    html = template.render(return_path=CHECKOUT_RETURN_PATH, script_nonce=nonce, **variables)
+    headers = {
+        "Cache-Control": "no-store",
+        "Content-Security-Policy": f"{CONTENT_POLICY}; script-src 'nonce-{nonce}'",
+        "Referrer-Policy": "no-referrer",
+    }
+    return HTMLResponse(html, headers=headers)

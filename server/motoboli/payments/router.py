@@ -1,7 +1,9 @@
+from pathlib import Path
+from typing import Literal
 from uuid import UUID
 
 from fastapi import APIRouter, Request
-from fastapi.responses import HTMLResponse
+from fastapi.responses import FileResponse, HTMLResponse
 
 from motoboli.auth.dependencies import ActivePartner, VerifiedPartner
 from motoboli.core.errors import NotFoundError
@@ -10,6 +12,9 @@ from motoboli.payments import queries, service
 from motoboli.payments.gateway import CHECKOUT_RETURN_PATH
 from motoboli.payments.pages import TEMPLATES, render_page
 from motoboli.payments.schemas import TopUpDetail, TopUpRequest
+
+FONT_DIRECTORY = Path(__file__).parent / "fonts"
+FONT_HEADERS = {"Cache-Control": "public, max-age=2592000"}
 
 router = APIRouter(tags=["payments"])
 
@@ -45,3 +50,10 @@ async def receive_payment_callback(
 @router.get(CHECKOUT_RETURN_PATH, include_in_schema=False)
 async def show_return_page() -> HTMLResponse:
     return render_page(TEMPLATES.get_template("return.html"))
+
+
+@router.get("/checkout/fonts/inter-{weight}.woff2", include_in_schema=False)
+async def get_checkout_font(weight: Literal["regular", "semibold"]) -> FileResponse:
+    """Serve the app's typeface, reduced to basic Latin and the rupee sign."""
+    path = FONT_DIRECTORY / f"inter-{weight}.woff2"
+    return FileResponse(path, headers=FONT_HEADERS, media_type="font/woff2")

@@ -1,34 +1,36 @@
 {% extends "layout.html" %}
+{% from "components.html" import render_banner, render_summary %}
 {% block title %}Add funds{% endblock %}
 {% block content %}
-<section class="summary">
-  <p>Pay {{ settings.bank_account_holder }}</p>
-  <h1>{{ top_up.amount | rupees }}</h1>
-</section>
-<section>
-  <h2>1. Send this exact amount</h2>
-  <a class="button primary" href="{{ upi_url }}">Pay with a UPI app</a>
-  <p>Or use IMPS, NEFT or RTGS, and write the reference in the remarks.</p>
-  <dl>
-    <div><dt>Reference</dt><dd>{{ top_up.payment_reference }}</dd></div>
-    <div><dt>Account number</dt><dd>{{ settings.bank_account_number }}</dd></div>
-    <div><dt>IFSC</dt><dd>{{ settings.bank_ifsc }}</dd></div>
-    <div><dt>UPI ID</dt><dd>{{ settings.bank_upi_id }}</dd></div>
-  </dl>
-</section>
-<section>
-  <h2>2. Tell us that you have paid</h2>
-  <form method="post">
+{{ render_summary("Payment to " ~ settings.bank_account_holder, top_up.amount) }}
+
+{# Only an unpaid top-up shows how to pay, so that nobody pays twice. #}
+{% if top_up.is_awaiting_operator %}
+  {% set form_title, submit_label = "Typed the wrong UTR?", "Update UTR" %}
+  {{ render_banner("caution", "We are checking your payment", "You do not need to pay again.") }}
+{% elif top_up.status == "failed" %}
+  {% set form_title, submit_label = "Already sent the money?", "I have paid" %}
+  {{ render_banner("negative", "This top-up failed", top_up.failure_reason or "") }}
+{% else %}
+  {% set form_title %}<span class="step-number">2</span> Tell us you have paid{% endset %}
+  {% set submit_label = "I have paid" %}
+  {% include "payment_instructions.html" %}
+{% endif %}
+
+<form class="card" method="post" novalidate>
+  <h2>{{ form_title }}</h2>
+  <div class="field">
     <label for="utr">UTR number</label>
-    <input id="utr" name="utr" value="{{ utr }}" required autocomplete="off"
-           autocapitalize="characters" aria-describedby="utr-message">
+    <input id="utr" name="utr" value="{{ utr }}" required autocomplete="off" spellcheck="false"
+           autocapitalize="characters" enterkeyhint="send" aria-describedby="utr-message"
+           {% if error %}aria-invalid="true" autofocus{% endif %}>
     {% if error %}
-    <p id="utr-message" class="error" role="alert">{{ error }}</p>
+    <p id="utr-message" role="alert">{{ error }}</p>
     {% else %}
-    <p id="utr-message">It is on your payment receipt. Our team checks it and adds the funds.</p>
+    <p id="utr-message">Your receipt shows it as UTR, UPI Ref No or UPI transaction ID.</p>
     {% endif %}
-    <button class="button primary">I have paid</button>
-    <a class="button" href="{{ return_path }}">Finish later</a>
-  </form>
-</section>
+  </div>
+  <button class="button primary">{{ submit_label }}</button>
+  <a class="button secondary" href="{{ return_path }}">Back to wallet</a>
+</form>
 {% endblock %}
