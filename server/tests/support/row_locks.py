@@ -13,8 +13,8 @@ COUNT_BLOCKED_CONNECTIONS = """
 
 
 @asynccontextmanager
-async def hold_row_lock(market, table_name, resource):
-    """Lock the row of resource for the block, and yield queue_request.
+async def hold_row_lock(market, table_name, resource, key_column="id"):
+    """Lock the row whose key_column is resource["id"] for the block, and yield queue_request.
 
     queue_request starts a coroutine and returns its task once it waits for a lock. PostgreSQL
     grants the lock to the first of the queued requests first.
@@ -29,6 +29,6 @@ async def hold_row_lock(market, table_name, resource):
         return tasks[-1]
 
     async with market.context.database.begin_transaction() as session:
-        statement = text(f"SELECT FROM {table_name} WHERE id = :id FOR NO KEY UPDATE")
+        statement = text(f"SELECT FROM {table_name} WHERE {key_column} = :id FOR NO KEY UPDATE")
         await session.execute(statement, {"id": resource["id"]})
         yield queue_request
