@@ -25,3 +25,10 @@ export function normalizeEmail(text: string): string {
 export function normalizeCode(text: string): string {
   return normalizeDigits(text).replace(/\D/g, '');
 }
+
+/** Removes separators from an account number, an IFSC or a UTR. */
+export function normalizeIdentifier(text: string): string {
+  return normalizeDigits(text)
+    .replace(/[\s./\u202A-\u202E-]/g, '')
+    .toUpperCase();
+}

@@ -23,6 +23,7 @@ export const common = {
     connection:
       'We could not reach MotoBoli. Check your connection and try again.',
     unexpected: 'Something went wrong. Please try again.',
+    nameLength: 'Enter 2 to 80 characters',
   },
   query: {
     loading: 'Loading',
