@@ -35,6 +35,15 @@ export function buildDefaultResponses(): [Route, unknown][] {
       'GET /bids/mine/counts',
       { leading: 0, outbid: 0, won: 0, lost: 0 } satisfies Api.MyBidCounts,
     ],
+    [
+      'GET /notifications/mail-preferences',
+      {
+        outbid: true,
+        watchlist: true,
+        results: true,
+        wallet: true,
+      } satisfies Api.MailPreferences,
+    ],
     ['GET /notifications/unread-count', { count: 0 }],
     [
       'GET /queue-counts',
