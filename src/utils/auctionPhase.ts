@@ -36,3 +36,11 @@ export function getAuctionPhase(
   }
   return remainingMs <= EXTENSION_WINDOW_MS ? 'closing' : 'live';
 }
+
+export function isStatusChangeDue(
+  auction: AuctionTiming,
+  nowMs: number,
+): boolean {
+  const phase = getAuctionPhase(auction, nowMs);
+  return phase === 'opening' || phase === 'confirming';
+}

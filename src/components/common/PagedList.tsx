@@ -1,6 +1,16 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useContext, useMemo, type ReactElement, type ReactNode } from 'react';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import {
+  useContext,
+  useMemo,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -26,6 +36,7 @@ interface PagedListProps<Item> extends Omit<
   emptyState: ReactElement;
   /** Replaces query.refetch on a pull, for a screen that has other queries too. */
   onRefresh?: () => unknown;
+  ref?: Ref<FlashListRef<Item>>;
 }
 
 /** Renders every state of an infinite query, with pull to refresh and paging. */

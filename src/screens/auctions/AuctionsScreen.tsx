@@ -1,15 +1,62 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { Keyboard, useWindowDimensions } from 'react-native';
 
+import { AuctionList } from '../../components/auctions/AuctionList';
+import { AuctionsEmptyState } from '../../components/auctions/AuctionsEmptyState';
+import { AuctionsHeader } from '../../components/auctions/AuctionsHeader';
+import { useAuctionSearch } from '../../components/auctions/useAuctionSearch';
+import { FilterSheet } from '../../components/filters/FilterSheet';
 import { Screen } from '../../components/ui/Screen';
-import { TabHeader } from '../../components/ui/TabHeader';
+import { usePollingOptions } from '../../hooks/usePollingOptions';
+import { api } from '../../services/api';
+import type { AuctionSummary } from '../../services/generatedApi';
+
+/** In a shorter window the header scrolls with the list, to leave room for the cards. */
+const FIXED_HEADER_MINIMUM_HEIGHT = 700;
 
 export function AuctionsScreen(): ReactElement {
-  const { t } = useTranslation();
+  const search = useAuctionSearch();
+  const query = api.useAuctionsInfiniteQuery(
+    search.queryArguments,
+    usePollingOptions(),
+  );
+  const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
+  const isHeaderFixed =
+    useWindowDimensions().height >= FIXED_HEADER_MINIMUM_HEIGHT;
+  const listRef = useRef<FlashListRef<AuctionSummary>>(null);
+  useScrollToTop(listRef);
+
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [search.queryArguments]);
+
+  function openFilterSheet(): void {
+    Keyboard.dismiss();
+    setIsFilterSheetOpen(true);
+  }
+
+  const header = (
+    <AuctionsHeader search={search} onOpenFilters={openFilterSheet} />
+  );
 
   return (
     <Screen>
-      <TabHeader title={t('tabs.Auctions')} />
+      {isHeaderFixed && header}
+      <AuctionList
+        ref={listRef}
+        query={query}
+        header={isHeaderFixed ? undefined : header}
+        emptyState={<AuctionsEmptyState search={search} />}
+      />
+      <FilterSheet
+        isVisible={isFilterSheetOpen}
+        isUpcoming={search.segment === 'scheduled'}
+        filters={search.filters}
+        onApply={search.setFilters}
+        onClose={() => setIsFilterSheetOpen(false)}
+      />
     </Screen>
   );
 }

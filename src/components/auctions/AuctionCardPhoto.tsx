@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useMediaUrl } from '../../hooks/useMediaUrl';
+import type { AuctionSummary } from '../../services/generatedApi';
+import { spacing } from '../../theme/tokens';
+import { Badge } from '../ui/Badge';
+import { RemoteImage } from '../ui/RemoteImage';
+import { CountdownBadge } from './CountdownBadge';
+
+export const CARD_PHOTO_ASPECT_RATIO = 16 / 9;
+
+interface AuctionCardPhotoProps {
+  auction: AuctionSummary;
+}
+
+export function AuctionCardPhoto({
+  auction,
+}: AuctionCardPhotoProps): ReactElement {
+  const { thumbUrl, mediaCount } = auction.vehicle;
+  const photoUrl = useMediaUrl(thumbUrl);
+
+  return (
+    <View>
+      <RemoteImage
+        uri={photoUrl}
+        placeholderIcon="motorbike"
+        style={styles.photo}
+      />
+      <CountdownBadge auction={auction} isOnPhoto style={styles.countdown} />
+      {mediaCount > 1 && (
+        <View aria-hidden style={styles.mediaCount}>
+          <Badge
+            label={String(mediaCount)}
+            icon="image-multiple-outline"
+            tone="overlay"
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { aspectRatio: CARD_PHOTO_ASPECT_RATIO },
+  countdown: { position: 'absolute', top: spacing.md, left: spacing.md },
+  mediaCount: { position: 'absolute', right: spacing.md, bottom: spacing.md },
+});

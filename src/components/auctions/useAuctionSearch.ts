@@ -1,0 +1,56 @@
+import { useMemo, useState } from 'react';
+
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import type { ListAuctionsApiArg } from '../../services/generatedApi';
+import {
+  DEFAULT_FILTERS,
+  hasRestrictions,
+  type AuctionFilters,
+} from '../filters/auctionFilters';
+
+export type AuctionSegment = 'live' | 'scheduled';
+
+export interface AuctionSearch {
+  segment: AuctionSegment;
+  text: string;
+  filters: AuctionFilters;
+  /** Keeps its identity until the segment, the debounced text or a filter changes. */
+  queryArguments: Omit<ListAuctionsApiArg, 'cursor'>;
+  /** Whether queryArguments can exclude auctions of the segment. */
+  isRestricted: boolean;
+  setSegment: (segment: AuctionSegment) => void;
+  setText: (text: string) => void;
+  setFilters: (filters: AuctionFilters) => void;
+  clearSearch: () => void;
+}
+
+export function useAuctionSearch(): AuctionSearch {
+  const [segment, setSegment] = useState<AuctionSegment>('live');
+  const [text, setText] = useState('');
+  const [filters, setFilters] = useState(DEFAULT_FILTERS);
+  const debouncedText = useDebouncedValue(text.trim());
+  // An emptied field takes effect without the debounce delay.
+  const search =
+    text === '' || debouncedText === '' ? undefined : debouncedText;
+  const queryArguments = useMemo(
+    () => ({ status: segment, search, ...filters }),
+    [segment, search, filters],
+  );
+
+  function clearSearch(): void {
+    setText('');
+    setFilters(DEFAULT_FILTERS);
+  }
+
+  return {
+    segment,
+    text,
+    filters,
+    queryArguments,
+    isRestricted: search !== undefined || hasRestrictions(filters),
+    setSegment,
+    setText,
+    setFilters,
+    clearSearch,
+  };
+}
