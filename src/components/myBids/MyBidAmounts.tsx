@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet } from 'react-native';
+
+import type { AuctionSummary, BidStatus } from '../../services/generatedApi';
+import { spacing, type Tone } from '../../theme/tokens';
+import { formatRupees } from '../../utils/formatNumber';
+import { Column } from '../ui/Column';
+import { FlashOnChange } from '../ui/FlashOnChange';
+import { Text } from '../ui/Text';
+
+const HIGHEST_BID_TONES: Record<BidStatus, Tone> = {
+  leading: 'positive',
+  outbid: 'negative',
+  won: 'positive',
+  lost: 'neutral',
+  void: 'neutral',
+};
+
+interface MyBidAmountsProps {
+  auction: AuctionSummary;
+  onPress: () => void;
+}
+
+/** Extends the touch area of the card's header, which is the accessible control. */
+export function MyBidAmounts({
+  auction: { id, myTopBid, highestBid, myBidStatus },
+  onPress,
+}: MyBidAmountsProps): ReactElement {
+  const { t } = useTranslation('myBids');
+
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={onPress}
+      style={styles.amounts}
+    >
+      <LabelledAmount auctionId={id} label={t('myTopBid')} amount={myTopBid} />
+      <LabelledAmount
+        auctionId={id}
+        label={t('highestBid')}
+        amount={highestBid}
+        tone={myBidStatus ? HIGHEST_BID_TONES[myBidStatus] : undefined}
+      />
+    </Pressable>
+  );
+}
+
+interface LabelledAmountProps {
+  auctionId: string;
+  label: string;
+  amount: number | null;
+  tone?: Tone;
+}
+
+function LabelledAmount({
+  auctionId,
+  label,
+  amount,
+  tone,
+}: LabelledAmountProps): ReactElement | null {
+  if (amount === null) {
+    return null;
+  }
+  return (
+    <Column style={styles.amount}>
+      <Text variant="caption" tone="muted">
+        {label}
+      </Text>
+      <FlashOnChange value={amount} itemId={auctionId}>
+        <Text variant="subheading" tone={tone}>
+          {formatRupees(amount)}
+        </Text>
+      </FlashOnChange>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The large flexGrow keeps the adjacent button compact until it wraps to its own line.
+  amounts: { flexGrow: 100, flexDirection: 'row', gap: spacing.sm },
+  amount: { flexGrow: 1 },
+});
