@@ -8,7 +8,7 @@ from sqlalchemy import ColumnElement, func, or_
 from motoboli.auctions.models import Auction, AuctionStatus
 from motoboli.auctions.schemas import AuctionListQuery, AuctionSort
 from motoboli.core.pagination import SortOrder
-from motoboli.core.text import normalize_search_term
+from motoboli.core.text import SEPARATORS, normalize_search_term
 from motoboli.vehicles.models import Vehicle
 
 CURRENT_PRICE = func.coalesce(Auction.highest_bid, Auction.base_price)
@@ -27,8 +27,10 @@ ORDERS_BY_SORT = {
     AuctionSort.PRICE_HIGH: SortOrder(CURRENT_PRICE, Auction.lot_number, descending=True),
     AuctionSort.KILOMETRES_LOW: SortOrder(Vehicle.kilometres, Auction.lot_number),
 }
-# Matches "Lot", "lot no." or "Lot #" before a number or at the end of a search.
-LOT_PREFIX = re.compile(r"\blot\W*(no\W*|number\W*)?(?=\d|$)", re.IGNORECASE)
+# Matches "lot 1042" or "lot no 1042", and a final "lot" whose number is still being typed.
+LOT_REFERENCE = re.compile(r"\blot\s*(?:no|number)?\s*(?:(\d{1,9})\b|$)")
+LOT_NUMBER_OR_YEAR = re.compile(r"\d{4,9}")
+ENGINE_SIZE_UNIT = re.compile(r"(?<=\d)\s*cc\b")
 
 
 def get_sort_order(query: AuctionListQuery) -> SortOrder:
@@ -58,11 +60,13 @@ def build_filter_conditions(query: AuctionListQuery) -> Iterator[ColumnElement[b
 
 
 def build_search_conditions(search: str | None) -> Iterator[ColumnElement[bool]]:
-    """Require every word of search. A number also matches the lot number or the model year."""
-    for word in re.split(r"[\s,]+", LOT_PREFIX.sub("", search or "")):
-        term = normalize_search_term(word)
-        matches_text = Vehicle.search_text.contains(term, autoescape=True)
-        if re.fullmatch(r"[0-9]{4,9}", term):
-            yield or_(matches_text, Auction.lot_number == int(term), Vehicle.year == int(term))
-        elif term:
+    """Require every word of search. A bare number can also be the lot number or the model year."""
+    text = " ".join(map(normalize_search_term, SEPARATORS.split(search or "")))
+    for lot_number in filter(None, LOT_REFERENCE.findall(text)):
+        yield Auction.lot_number == int(lot_number)
+    for word in ENGINE_SIZE_UNIT.sub("", LOT_REFERENCE.sub("", text)).split():
+        matches_text = Vehicle.search_text.contains(word, autoescape=True)
+        if LOT_NUMBER_OR_YEAR.fullmatch(word):
+            yield or_(matches_text, Auction.lot_number == int(word), Vehicle.year == int(word))
+        else:
             yield matches_text
