@@ -19,8 +19,7 @@ async def store_media_files(storage: MediaStorage, source: BinaryIO) -> Media:
 
 
 async def delete_media_files(storage: MediaStorage, media: Media) -> None:
-    for file_name in media.file_name, media.thumbnail_name:
-        await asyncio.to_thread(storage.delete_file, file_name)
+    await asyncio.to_thread(_delete_files, storage, media)
 
 
 def _convert_and_store(storage: MediaStorage, source: BinaryIO) -> Media:
@@ -35,6 +34,15 @@ def _convert_and_store(storage: MediaStorage, source: BinaryIO) -> Media:
             media.kind, media.file_name = MediaKind.VIDEO, f"{stem}.mp4"
             video_path = Path(directory, media.file_name)
             media.duration_sec = process_video(source, video_path, thumbnail_path)
-        storage.save_file(Path(directory, media.file_name))
-        storage.save_file(thumbnail_path)
+        try:
+            storage.save_file(Path(directory, media.file_name))
+            storage.save_file(thumbnail_path)
+        except OSError:
+            _delete_files(storage, media)
+            raise
     return media
+
+
+def _delete_files(storage: MediaStorage, media: Media) -> None:
+    storage.delete_file(media.file_name)
+    storage.delete_file(media.thumbnail_name)

@@ -5,7 +5,7 @@ from fastapi import APIRouter
 from fastapi.responses import FileResponse
 
 from motoboli.auth.dependencies import Operator
-from motoboli.core.errors import ConflictError, ForbiddenError, NotFoundError
+from motoboli.core.errors import ForbiddenError, NotFoundError
 from motoboli.dependencies import Context, MediaUrls, WriteSession
 from motoboli.media import service
 from motoboli.media.files import delete_media_files, store_media_files
@@ -26,15 +26,15 @@ async def upload_media(
 ) -> MediaItem:
     async with context.media_semaphore:
         new_media = await store_media_files(context.media_storage, upload.file)
-    try:
-        async with context.database.begin_transaction() as session:
+    async with context.database.begin_transaction() as session:
+        try:
             media = await service.attach_media(
                 session, operator, vehicle_id, new_media, upload.request, context.clock
             )
-    # After any other error the commit may have succeeded, so the files must stay.
-    except (ConflictError, NotFoundError):
-        await delete_media_files(context.media_storage, new_media)
-        raise
+        # This excludes an error of the commit itself, after which the row may exist.
+        except Exception:
+            await delete_media_files(context.media_storage, new_media)
+            raise
     if media is not new_media:
         await delete_media_files(context.media_storage, new_media)
     return build_media_item(media, urls)

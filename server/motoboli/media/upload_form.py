@@ -5,6 +5,7 @@ import hashlib
 from collections.abc import AsyncIterator
 from dataclasses import dataclass
 from typing import Annotated, BinaryIO
+from uuid import UUID
 
 from fastapi import Depends, Request
 from pydantic import ValidationError
@@ -13,9 +14,11 @@ from starlette.datastructures import UploadFile
 from motoboli.auth.dependencies import Operator
 from motoboli.core.errors import ValidationFailedError
 from motoboli.core.middleware import set_body_limit
+from motoboli.dependencies import Context
 from motoboli.media.errors import InvalidMediaError
 from motoboli.media.schemas import UploadRequest
 from motoboli.media.videos import MAXIMUM_VIDEO_BYTES
+from motoboli.vehicles.queries import get_vehicle
 
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
 HASH_CHUNK_BYTES = 1024 * 1024
@@ -39,7 +42,12 @@ class UploadForm:
     request: UploadRequest
 
 
-async def read_upload_form(request: Request, _operator: Operator) -> AsyncIterator[UploadForm]:
+async def read_upload_form(
+    request: Request, vehicle_id: UUID, _operator: Operator, context: Context
+) -> AsyncIterator[UploadForm]:
+    # A saved draft can outlive its vehicle, so report that before reading up to 200 MB.
+    async with context.database.open_read_session() as session:
+        await get_vehicle(session, vehicle_id)
     set_body_limit(request, MAXIMUM_VIDEO_BYTES + MULTIPART_OVERHEAD_BYTES, TOO_LARGE_MESSAGE)
     async with request.form(max_files=1, max_fields=4) as form:
         upload = form.get("file")
