@@ -46,11 +46,12 @@ async def update_vehicle(
     request: VehicleUpdateRequest,
     clock: Clock,
 ) -> Vehicle:
-    vehicle = await lock_editable_vehicle(session, vehicle_id, clock)
+    vehicle = await get_vehicle(session, vehicle_id, lock=True)
     _apply_input(vehicle, request, clock.now())
-    # A request that changes nothing is a retry of a stored update, whatever its version.
+    # A request that changes nothing is a retry of a stored update, so it cannot conflict.
     if not session.is_modified(vehicle):
         return vehicle
+    await _check_editable(session, vehicle_id, clock)
     if request.version not in (None, vehicle.version):
         raise ConflictError("Another operator has changed this vehicle. Open it again to edit it.")
     vehicle.version += 1
@@ -61,12 +62,17 @@ async def update_vehicle(
 async def lock_editable_vehicle(session: AsyncSession, vehicle_id: UUID, clock: Clock) -> Vehicle:
     """Lock a vehicle that is neither live nor sold, and its scheduled auction, in that order."""
     vehicle = await get_vehicle(session, vehicle_id, lock=True)
+    await _check_editable(session, vehicle_id, clock)
+    return vehicle
+
+
+async def _check_editable(session: AsyncSession, vehicle_id: UUID, clock: Clock) -> None:
+    """Lock the open auction of a locked vehicle, so that it cannot open before the commit."""
     auction = await lock_open_auction_of_vehicle(session, vehicle_id)
     if auction is not None and has_started(auction, clock.now()):
         raise ConflictError("This vehicle is in a live auction.")
     if await is_vehicle_sold(session, vehicle_id):
         raise ConflictError("This vehicle has been sold.")
-    return vehicle
 
 
 def _apply_input(vehicle: Vehicle, values: VehicleInput, now: datetime) -> None:
