@@ -24,7 +24,7 @@ from motoboli.listings.service import create_listing
 from motoboli.media.files import store_media_files
 from motoboli.media.schemas import UploadRequest
 from motoboli.media.service import attach_media
-from motoboli.partners.models import Partner
+from motoboli.partners.models import Partner, PartnerStatus
 from motoboli.partners.queries import lock_partner_by_email
 from motoboli.vehicles.schemas import VehicleCreateRequest, VehicleInput, VehicleUpdateRequest
 from motoboli.vehicles.service import create_vehicle, update_vehicle
@@ -91,8 +91,8 @@ async def _seed_bids(
     interval = (end - auction.start_at) / (listing.bid_count + 1)
     for index, email in enumerate(_list_bidder_emails(listing, auction.lot_number)):
         bidder = await lock_partner_by_email(session, email)
-        if bidder is None:
-            continue  # The account was deleted in an earlier run of the dev server.
+        if bidder is None or not _can_bid(bidder, auction):
+            continue
         clock = FixedClock(auction.start_at + interval * (index + 1))
         if (await lock_wallet(session, bidder.id)).available < REFILL_AMOUNT:
             await fund_wallet(session, context, bidder.id, REFILL_AMOUNT, clock.now())
@@ -100,6 +100,12 @@ async def _seed_bids(
         await place_bid(session, bidder.id, auction.id, BidRequest(amount=amount), clock)
         if email == MAIN_PARTNER.email and listing.main_partner == "proxy":
             await set_proxy_bid(session, bidder.id, auction.id, amount + PROXY_HEADROOM, clock)
+
+
+def _can_bid(partner: Partner, auction: Auction) -> bool:
+    """An earlier run of the dev server can have suspended or deleted any demo account."""
+    is_active = partner.status == PartnerStatus.VERIFIED and partner.removal_at is None
+    return is_active and partner.id != auction.highest_bidder_id
 
 
 def _list_bidder_emails(listing: SeedListing, rotation: int) -> list[str]:
