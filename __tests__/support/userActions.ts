@@ -20,6 +20,21 @@ export async function pressTab(name: string | RegExp): Promise<void> {
   await flushUpdates();
 }
 
+export async function pressRadio(name: string | RegExp): Promise<void> {
+  fireEvent.press(screen.getByRole('radio', { name }));
+  await flushUpdates();
+}
+
+export async function pressCheckbox(name: string | RegExp): Promise<void> {
+  fireEvent.press(screen.getByRole('checkbox', { name }));
+  await flushUpdates();
+}
+
+export async function pressSwitch(name: string | RegExp): Promise<void> {
+  fireEvent.press(screen.getByRole('switch', { name }));
+  await flushUpdates();
+}
+
 export async function typeText(label: string, text: string): Promise<void> {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await flushUpdates();
