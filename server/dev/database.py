@@ -1,7 +1,6 @@
 """Creates, migrates and drops databases, for the dev server, the tests and the benchmarks."""
 
 import asyncio
-from contextlib import suppress
 from urllib.parse import unquote, urlsplit
 
 import asyncpg
@@ -10,6 +9,7 @@ from alembic.config import Config
 
 from dev.settings import SERVER_DIRECTORY
 from motoboli.core.database import open_connection
+from motoboli.core.errors import DatabaseUnavailableError
 
 
 def replace_database_name(database_url: str, database_name: str) -> str:
@@ -18,17 +18,31 @@ def replace_database_name(database_url: str, database_name: str) -> str:
     return f"{url.scheme}://{url.netloc}/{database_name}{query}"
 
 
+def build_alembic_config(database_url: str) -> Config:
+    return Config(SERVER_DIRECTORY / "alembic.ini", attributes={"database_url": database_url})
+
+
 def prepare_database(database_url: str) -> None:
     """Create the database if it is missing, and apply every migration."""
-    with suppress(asyncpg.DuplicateDatabaseError):
-        statement = "CREATE DATABASE {name} ENCODING 'UTF8' TEMPLATE template0"
-        asyncio.run(_execute_on_server(database_url, statement))
-    config = Config(SERVER_DIRECTORY / "alembic.ini", attributes={"database_url": database_url})
-    command.upgrade(config, "head")
+    asyncio.run(_create_missing_database(database_url))
+    command.upgrade(build_alembic_config(database_url), "head")
 
 
 def drop_database(database_url: str) -> None:
     asyncio.run(_execute_on_server(database_url, "DROP DATABASE IF EXISTS {name} WITH (FORCE)"))
+
+
+async def _create_missing_database(database_url: str) -> None:
+    """Connect first, so that an existing database needs no CREATEDB privilege."""
+    try:
+        connection = await open_connection(database_url)
+    except DatabaseUnavailableError as error:
+        if not isinstance(error.__cause__, asyncpg.InvalidCatalogNameError):
+            raise
+        statement = "CREATE DATABASE {name} ENCODING 'UTF8' TEMPLATE template0"
+        await _execute_on_server(database_url, statement)
+    else:
+        await connection.close()
 
 
 async def _execute_on_server(database_url: str, statement_template: str) -> None:

@@ -8,6 +8,8 @@ from contextlib import asynccontextmanager
 
 import uvicorn
 from pydantic import ValidationError
+from pydantic.alias_generators import to_snake
+from sqlalchemy.exc import ProgrammingError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from motoboli.auth.codes import reset_sign_in_state
@@ -20,6 +22,7 @@ from motoboli.core.signing import Signer
 from motoboli.partners.models import PartnerRole
 from motoboli.partners.schemas import RegistrationRequest
 from motoboli.partners.service import create_account
+from motoboli.verification.service import suspend_operator
 from motoboli.wallets.queries import find_wallet_discrepancies
 
 # A client sends one frame: its token.
@@ -51,6 +54,13 @@ async def create_operator(arguments: argparse.Namespace) -> None:
     print(f"Created operator {request.email}")
 
 
+async def remove_operator(arguments: argparse.Namespace) -> None:
+    email = CodeRequest.model_validate(arguments).email
+    async with _begin_transaction() as session:
+        await suspend_operator(session, email)
+    print(f"Removed operator {email}")
+
+
 async def reset_sign_in_limits(arguments: argparse.Namespace) -> None:
     email = CodeRequest.model_validate(arguments).email
     async with _begin_transaction() as session:
@@ -73,7 +83,7 @@ async def audit_wallets(_arguments: argparse.Namespace) -> None:
 
 def build_parser() -> argparse.ArgumentParser:
     parser = argparse.ArgumentParser(prog="motoboli")
-    commands = parser.add_subparsers(required=True)
+    commands = parser.add_subparsers(metavar="command", required=True)
 
     serve = commands.add_parser("serve", help="run the release server")
     serve.add_argument("--host", default="127.0.0.1")
@@ -86,6 +96,10 @@ def build_parser() -> argparse.ArgumentParser:
         create.add_argument(option, required=True)
     create.add_argument("--business-name", default="MotoBoli")
     create.set_defaults(run_command=create_operator)
+
+    remove = commands.add_parser("remove-operator", help="end an operator's access")
+    remove.add_argument("--email", required=True)
+    remove.set_defaults(run_command=remove_operator)
 
     reset = commands.add_parser("reset-sign-in-limits", help="unblock an e-mail address")
     reset.add_argument("--email", required=True)
@@ -102,11 +116,24 @@ def main() -> None:
         if coroutine := arguments.run_command(arguments):
             asyncio.run(coroutine)
     except ValidationError as error:
-        sys.exit("\n".join(f"{item['loc'][0]}: {item['msg']}" for item in error.errors()))
+        sys.exit(_format_validation_error(error))
     except DatabaseUnavailableError as error:
         sys.exit(f"Cannot connect to DATABASE_URL: {error.__cause__}")
+    except ProgrammingError as error:
+        sys.exit(f"Query failed ({error.orig}). Has `alembic upgrade head` been run?")
     except ApiError as error:
         sys.exit(error.message)
+
+
+def _format_validation_error(error: ValidationError) -> str:
+    """Name each invalid value as it was supplied: an environment variable or an option."""
+    lines = []
+    for item in error.errors():
+        field_name = to_snake(str(item["loc"][0]))
+        is_setting = field_name in ReleaseSettings.model_fields
+        name = field_name.upper() if is_setting else "--" + field_name.replace("_", "-")
+        lines.append(f"{name}: {item['msg']}")
+    return "\n".join(lines)
 
 
 @asynccontextmanager

@@ -17,6 +17,8 @@ from motoboli.core.errors import (
     ValidationFailedError,
 )
 
+UNREADABLE_BODY_MESSAGES = {"body": "We could not read this request."}
+
 
 def add_error_handlers(app: FastAPI) -> None:
     for error_type in ApiError, RequestValidationError, HTTPException, ClientDisconnect, Exception:
@@ -51,7 +53,7 @@ def _convert_to_api_error(error: Exception) -> ApiError:
         case HTTPException(status_code=HTTPStatus.REQUEST_ENTITY_TOO_LARGE):
             return PayloadTooLargeError(error.detail)
         case HTTPException(status_code=HTTPStatus.BAD_REQUEST) | ClientDisconnect():
-            return ValidationFailedError({"body": "We could not read this request."})
+            return ValidationFailedError(UNREADABLE_BODY_MESSAGES)
         case _:
             return ApiError()
 
@@ -59,8 +61,9 @@ def _convert_to_api_error(error: Exception) -> ApiError:
 def _collect_field_messages(error: RequestValidationError) -> dict[str, str]:
     field_messages = {}
     for field_error in error.errors():
-        source, *path = field_error["loc"]
-        names_a_field = path and field_error["type"] != "json_invalid"
-        field_name = ".".join(map(str, path)) if names_a_field else source
-        field_messages[field_name] = field_error["msg"]
+        _source, *path = field_error["loc"]
+        # The path of a JSON syntax error is a character offset, not a field.
+        if not path or field_error["type"] == "json_invalid":
+            return UNREADABLE_BODY_MESSAGES
+        field_messages[".".join(map(str, path))] = field_error["msg"]
     return field_messages

@@ -1,7 +1,7 @@
 """Input types that several features share. Each one normalises, then validates."""
 
 from collections.abc import Callable
-from datetime import datetime
+from datetime import UTC, datetime
 from typing import Annotated
 
 from email_validator import validate_email
@@ -18,7 +18,10 @@ from pydantic_core import PydanticCustomError
 from motoboli.core.text import normalize_identifier, normalize_phone, normalize_whitespace
 
 MAXIMUM_AMOUNT = 10_000_000
-NO_CONTROL_CHARACTERS = r"^[^\x00-\x1f\x7f]*$"
+NO_CONTROL_CHARACTERS = r"^[^\x00-\x1f\x7f-\x9f]*$"
+# Unicode normalisation and address parsing take quadratic time, so length is checked first.
+MAXIMUM_RAW_TEXT_LENGTH = 2_000
+MAXIMUM_EMAIL_LENGTH = 254
 
 
 def use_error_message(message: str) -> WrapValidator:
@@ -37,16 +40,20 @@ def normalize_with(normalize_text: Callable[[str], object]) -> BeforeValidator:
     """Require a string, and pass it through normalize_text before the preceding constraints."""
 
     def normalize_value(value: object) -> object:
-        if not isinstance(value, str):
-            raise ValueError("value must be a string")
+        if not isinstance(value, str) or len(value) > MAXIMUM_RAW_TEXT_LENGTH:
+            raise ValueError(f"value must be a string of length {MAXIMUM_RAW_TEXT_LENGTH} or less")
         return normalize_text(value)
 
     return BeforeValidator(normalize_value)
 
 
 def normalize_email(text: str) -> str:
+    """Return the address in lower case, with an internationalised domain in its ASCII form."""
     address = normalize_whitespace(text).lower()
-    return validate_email(address, check_deliverability=False, allow_smtputf8=False).normalized
+    if len(address) > MAXIMUM_EMAIL_LENGTH:
+        raise ValueError(f"address is longer than {MAXIMUM_EMAIL_LENGTH} characters")
+    email = validate_email(address, check_deliverability=False, allow_smtputf8=False)
+    return f"{email.local_part}@{email.ascii_domain}"
 
 
 def convert_blank_to_none(value: object) -> object:
@@ -94,6 +101,7 @@ Amount = Annotated[
 ]
 Timestamp = Annotated[
     AwareDatetime,
+    Field(gt=datetime(2000, 1, 1, tzinfo=UTC), lt=datetime(3000, 1, 1, tzinfo=UTC)),
     normalize_with(datetime.fromisoformat),
     use_error_message("Enter an ISO 8601 time with an offset, such as 2027-01-31T18:00:00+05:30"),
 ]

@@ -30,7 +30,7 @@ class Settings(DatabaseSettings):
     def reject_placeholder_secret(cls, secret_key: SecretStr) -> SecretStr:
         value = secret_key.get_secret_value()
         if len(value) < MINIMUM_SECRET_LENGTH or len(set(value)) < MINIMUM_SECRET_ALPHABET_SIZE:
-            raise ValueError("SECRET_KEY is too weak; generate one with `openssl rand -hex 32`")
+            raise ValueError("the key is too weak; generate one with `openssl rand -hex 32`")
         return secret_key
 
 

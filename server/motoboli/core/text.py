@@ -3,13 +3,16 @@
 import re
 import unicodedata
 
-# Zero-width space, direction marks and BOM. The joiners U+200C and U+200D shape Indic text.
+# Zero-width space, direction marks and BOM.
 INVISIBLE_CHARACTERS = re.compile("[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]")
+# Invisible too, but kept in a word, because they shape Indic text.
+JOINERS = "\u200c\u200d"
 SEPARATORS = re.compile(r"[\s\-\u2010-\u2015.,/()#'\"\u2018\u2019\u201c\u201d]")
 
 
 def normalize_whitespace(text: str) -> str:
-    return " ".join(INVISIBLE_CHARACTERS.sub("", text).split())
+    words = INVISIBLE_CHARACTERS.sub("", text).split()
+    return " ".join(word for word in words if word.strip(JOINERS))
 
 
 def compact_text(text: str) -> str:

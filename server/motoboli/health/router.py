@@ -2,7 +2,9 @@ from datetime import datetime
 
 from fastapi import APIRouter
 from sqlalchemy import select
+from sqlalchemy.exc import ProgrammingError
 
+from motoboli.core.errors import DatabaseUnavailableError
 from motoboli.core.schemas import ApiModel
 from motoboli.dependencies import Context, ReadSession
 from motoboli.partners.models import Partner
@@ -23,5 +25,8 @@ async def get_health(context: Context) -> Health:
 @router.get("/health/ready")
 async def get_readiness(context: Context, session: ReadSession) -> Health:
     """Answer 200 only if the database is reachable and has its schema."""
-    await session.execute(select(Partner.id).limit(1))
+    try:
+        await session.execute(select(Partner.id).limit(1))
+    except ProgrammingError as error:
+        raise DatabaseUnavailableError from error
     return Health(server_time=context.clock.now())

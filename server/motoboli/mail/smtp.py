@@ -33,10 +33,8 @@ class SmtpMailSender:
                 start_tls=settings.smtp_security == "starttls",
                 timeout=SMTP_TIMEOUT_SECONDS,
             )
-        except aiosmtplib.SMTPResponseException as error:
-            raise MailDeliveryError(f"{type(error).__name__}, SMTP code {error.code}") from None
         except (aiosmtplib.SMTPException, OSError, ValueError) as error:
-            raise MailDeliveryError(type(error).__name__) from None
+            raise MailDeliveryError(_describe_error(error)) from None
 
     def _build_message(self, recipient: str, mail: Mail) -> EmailMessage:
         sender = Address("MotoBoli", addr_spec=self._settings.smtp_sender)
@@ -52,3 +50,16 @@ class SmtpMailSender:
                 mail.csv_content, maintype="text", subtype="csv", filename=mail.csv_filename
             )
         return message
+
+
+def _describe_error(error: Exception) -> str:
+    """Name the cause without a server reply or a header value, which can quote the recipient."""
+    match error:
+        case aiosmtplib.SMTPRecipientsRefused():
+            return _describe_error(error.recipients[0])
+        case aiosmtplib.SMTPResponseException():
+            return f"{type(error).__name__}, SMTP code {error.code}"
+        case aiosmtplib.SMTPException() | OSError():
+            return f"{type(error).__name__}: {error}"
+        case _:
+            return type(error).__name__

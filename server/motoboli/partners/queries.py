@@ -5,21 +5,25 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from motoboli.core.errors import ConflictError, NotFoundError
 from motoboli.core.pagination import RowPage, SortOrder, fetch_page
-from motoboli.core.text import normalize_phone
+from motoboli.core.text import SEPARATORS, normalize_phone, normalize_search_term
 from motoboli.partners.models import Partner, PartnerRole, PartnerStatus
 from motoboli.partners.schemas import PartnerListQuery
 
 LOCK_PARTNERS = (
     select(Partner).with_for_update(key_share=True).execution_options(populate_existing=True)
 )
-SEARCH_TEXT = func.concat_ws(
-    " ",
+SEARCHABLE_FIELDS = func.concat_ws(
+    "|",
     Partner.full_name,
     Partner.business_name,
     Partner.phone,
     Partner.email,
     Partner.city,
     Partner.licence_no,
+)
+# Normalised as normalize_search_term normalises each word, so punctuation never matters.
+SEARCH_TEXT = func.regexp_replace(
+    func.pg_catalog.normalize(SEARCHABLE_FIELDS, "NFKC"), SEPARATORS.pattern, "", "g"
 )
 
 
@@ -58,7 +62,8 @@ async def list_partners(session: AsyncSession, query: PartnerListQuery) -> RowPa
         role=PartnerRole.PARTNER, status=query.status, is_erased=False
     )
     for word in _split_search_words(query.search or ""):
-        statement = statement.where(SEARCH_TEXT.icontains(word, autoescape=True))
+        term = normalize_search_term(word)
+        statement = statement.where(SEARCH_TEXT.icontains(term, autoescape=True))
     order = SortOrder(
         Partner.submitted_at, Partner.id, descending=query.status != PartnerStatus.PENDING
     )

@@ -38,6 +38,9 @@ async def resubmit_details(
     session: AsyncSession, partner_id: UUID, details: PartnerDetails, now: datetime
 ) -> Partner:
     partner = await lock_partner(session, partner_id)
+    is_unchanged = PartnerDetails.read_fields(partner) == dict(details)
+    if partner.status == PartnerStatus.PENDING and is_unchanged:
+        return partner  # A retry after a lost response.
     if partner.status != PartnerStatus.REJECTED:
         raise ConflictError("Details can be changed only after our team has rejected them.")
     for field_name, value in details:
@@ -55,7 +58,8 @@ async def change_unconfirmed_email(
     if partner.is_email_confirmed:
         raise ConflictError("Your e-mail address is confirmed. Call our team to change it.")
     await consume_quota(session, LimitedAction.EMAIL_CHANGE, str(partner_id), now)
-    await replace_email(session, partner, email)
+    if email != partner.email:
+        await replace_email(session, partner, email)
     return partner
 
 

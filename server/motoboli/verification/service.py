@@ -11,7 +11,7 @@ from motoboli.core.errors import ConflictError, NotFoundError
 from motoboli.mail.models import MailCategory
 from motoboli.mail.service import enqueue_mail
 from motoboli.partners.models import Partner, PartnerStatus
-from motoboli.partners.queries import lock_partner
+from motoboli.partners.queries import lock_partner, lock_partner_by_email
 from motoboli.partners.schemas import EmailCorrectionRequest
 from motoboli.partners.service import replace_email
 from motoboli.realtime.service import publish_access_change
@@ -85,6 +85,16 @@ async def correct_partner_email(
     return partner
 
 
+async def suspend_operator(session: AsyncSession, email: str) -> None:
+    """Only the command line calls this. The row stays, because listings and audit rows name it."""
+    operator = await lock_partner_by_email(session, email)
+    if operator is None or not operator.is_operator:
+        raise NotFoundError("operator")
+    operator.status = PartnerStatus.SUSPENDED
+    operator.suspension_reason = "Your operator access was removed."
+    await revoke_sessions(session, operator.id)
+
+
 async def _lock_managed_partner(session: AsyncSession, partner_id: UUID) -> Partner:
     partner = await lock_partner(session, partner_id)
     if partner.is_operator or partner.is_erased:
@@ -97,5 +107,5 @@ async def _lock_partner_with_status(
 ) -> Partner:
     partner = await _lock_managed_partner(session, partner_id)
     if partner.status != expected_status:
-        raise ConflictError(f"{partner.business_name} is {partner.status}, not {expected_status}.")
+        raise ConflictError(f"{partner.business_name} is now {partner.status}. Refresh the list.")
     return partner
