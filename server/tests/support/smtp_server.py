@@ -23,10 +23,14 @@ class SmtpServer:
         self.refused_recipients = set()
         self._queues_by_recipient = defaultdict(asyncio.Queue)
 
+    async def handle_RCPT(self, _server, _session, envelope, address, _options):  # noqa: N802 - aiosmtpd's hook name
+        if address in self.refused_recipients:
+            return f"550 No mailbox for {address}"
+        envelope.rcpt_tos.append(address)
+        return "250 OK"
+
     async def handle_DATA(self, _server, _session, envelope):  # noqa: N802 - aiosmtpd's hook name
         (recipient,) = envelope.rcpt_tos
-        if recipient in self.refused_recipients:
-            return f"550 No mailbox for {recipient}"
         message = email.message_from_bytes(envelope.content, policy=email.policy.default)
         self.messages.append(message)
         self._queues_by_recipient[recipient].put_nowait(message)
