@@ -28,13 +28,6 @@ export const inspection = {
     challans: 'Challans',
     keys: 'Keys',
   },
-  documentNotChecked: {
-    rc: 'RC not checked',
-    loan: 'Loan not checked',
-    insurance: 'Insurance not checked',
-    challans: 'Challans not checked',
-    keys: 'Keys not checked',
-  },
   insurance: {
     valid: 'Insured',
     validUntil: 'Valid until {{date}}',
@@ -47,6 +40,7 @@ export const inspection = {
     count_one: '{{count}} key',
     count_other: '{{count}} keys',
   },
+  notCheckedItems: 'Not checked: {{items}}',
   conditionTitle: 'Condition',
   documentsTitle: 'Documents',
   fullReport: 'Full report',

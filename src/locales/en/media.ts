@@ -1,1 +1,20 @@
-export const media = {} as const;
+export const media = {
+  position: '{{position}} / {{total}}',
+  item: {
+    photo: 'Photo {{position}} of {{total}}',
+    video: 'Video {{position}} of {{total}}',
+  },
+  openPhoto: 'Open photo {{position}} of {{total}}',
+  playVideo: 'Play video',
+  watchVideo: 'Watch video',
+  video: 'Video',
+  loadingVideo: 'Loading video',
+  duration_one: '{{count}} second',
+  duration_other: '{{count}} seconds',
+  zoomHint: 'Pinch or double-tap to zoom',
+  noPhotos: 'No photos',
+  noPhotosMessage: 'This vehicle was listed without photos or videos.',
+  photoFailed: 'This photo did not load',
+  videoFailed: 'This video did not play',
+  videoFailedMessage: 'Check your connection and try again.',
+} as const;

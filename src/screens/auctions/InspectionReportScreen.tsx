@@ -1,12 +1,44 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { BackHeader } from '../../components/common/BackHeader';
+import { QueryView } from '../../components/common/QueryView';
+import { InspectionReport } from '../../components/inspection/InspectionReport';
 import { Screen } from '../../components/ui/Screen';
+import { ScrollContent } from '../../components/ui/ScrollContent';
+import { Skeleton } from '../../components/ui/Skeleton';
+import type { RootScreenProps } from '../../navigation/types';
+import { api } from '../../services/api';
+import { formatVehicleName } from '../../utils/formatVehicle';
 
-export function InspectionReportScreen(): ReactElement {
+export function InspectionReportScreen({
+  route,
+}: RootScreenProps<'InspectionReport'>): ReactElement {
+  const { t } = useTranslation('inspection');
+  const query = api.useGetAuctionQuery({ auctionId: route.params.auctionId });
+  const vehicle = query.currentData?.vehicle;
+
   return (
     <Screen>
-      <BackHeader />
+      <BackHeader
+        title={t('reportTitle')}
+        subtitle={vehicle && formatVehicleName(vehicle)}
+      />
+      {/* A report can have no control, so a keyboard needs the scroll view to take focus. */}
+      <ScrollContent tabIndex={0}>
+        <QueryView query={query} skeleton={<ReportSkeleton />}>
+          {auction => <InspectionReport auction={auction} />}
+        </QueryView>
+      </ScrollContent>
     </Screen>
+  );
+}
+
+function ReportSkeleton(): ReactElement {
+  return (
+    <>
+      <Skeleton height={400} radius="card" />
+      <Skeleton height={300} radius="card" />
+    </>
   );
 }

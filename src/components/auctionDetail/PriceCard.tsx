@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { AuctionDetail } from '../../services/generatedApi';
+import { formatRupees } from '../../utils/formatNumber';
+import { BidStatusBadge } from '../auctions/BidStatusBadge';
+import { Card } from '../ui/Card';
+import { Column } from '../ui/Column';
+import { Divider } from '../ui/Divider';
+import { FlashOnChange } from '../ui/FlashOnChange';
+import { Row } from '../ui/Row';
+import { Text } from '../ui/Text';
+import { ClosingTimeRow } from './ClosingTimeRow';
+import { PriceRange } from './PriceRange';
+
+const BID_LABEL_KEYS = {
+  scheduled: 'highestBid',
+  live: 'highestBid',
+  closed: 'winningBid',
+  cancelled: 'lastBid',
+} as const;
+
+interface PriceCardProps {
+  auction: AuctionDetail;
+}
+
+export function PriceCard({ auction }: PriceCardProps): ReactElement {
+  const { t } = useTranslation('auctionDetail', { keyPrefix: 'price' });
+  const { status, highestBid, bidCount } = auction;
+  const priceLabel = t(
+    highestBid === null ? 'basePrice' : BID_LABEL_KEYS[status],
+  );
+  const bidCountLabel =
+    bidCount === 0 && auction.closedAt === null
+      ? t('noBidsYet')
+      : t('bidCount', { count: bidCount });
+
+  return (
+    <Card gap="md">
+      <Column gap="xs">
+        <Row gap="sm" justify="space-between">
+          <Column flex={1}>
+            <Text variant="caption" tone="muted">
+              {priceLabel} · {bidCountLabel}
+            </Text>
+          </Column>
+          <BidStatusBadge
+            status={auction.myBidStatus}
+            variant="long"
+            style={styles.badge}
+          />
+        </Row>
+        <FlashOnChange value={highestBid} itemId={auction.id}>
+          <Text variant="display" numberOfLines={1} adjustsFontSizeToFit>
+            {formatRupees(highestBid ?? auction.basePrice)}
+          </Text>
+        </FlashOnChange>
+        <PriceRange auction={auction} />
+      </Column>
+      <Divider />
+      <ClosingTimeRow auction={auction} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The badge is taller than its row's text, and must not move the price when it appears.
+  badge: { marginVertical: -5 },
+});

@@ -1,0 +1,13 @@
+import { useEffect, useState } from 'react';
+
+/** Returns true once durationMs has passed since the component mounted. */
+export function useHasElapsed(durationMs: number): boolean {
+  const [hasElapsed, setHasElapsed] = useState(false);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setHasElapsed(true), durationMs);
+    return () => clearTimeout(timeoutId);
+  }, [durationMs]);
+
+  return hasElapsed;
+}
