@@ -1154,6 +1154,7 @@ export type ProxyBidResult = {
   auction: AuctionDetail;
 };
 export type ProxyBidRequest = {
+  idempotencyKey?: string | null;
   maximumAmount: number;
 };
 export type MyBidsSection = 'leading' | 'outbid' | 'won' | 'lost';

@@ -16,7 +16,7 @@ from motoboli.auctions.locks import lock_auction
 from motoboli.auctions.models import Auction
 from motoboli.auctions.service import close_auction
 from motoboli.bids.proxy_bids import set_proxy_bid
-from motoboli.bids.schemas import BidRequest
+from motoboli.bids.schemas import BidRequest, ProxyBidRequest
 from motoboli.bids.service import place_bid
 from motoboli.context import AppContext
 from motoboli.listings.schemas import AuctionCreateRequest
@@ -99,7 +99,8 @@ async def _seed_bids(
         amount = auction.minimum_bid + auction.min_increment * (index * 2 % 3)
         await place_bid(session, bidder.id, auction.id, BidRequest(amount=amount), clock)
         if email == MAIN_PARTNER.email and listing.main_partner == "proxy":
-            await set_proxy_bid(session, bidder.id, auction.id, amount + PROXY_HEADROOM, clock)
+            request = ProxyBidRequest(maximum_amount=amount + PROXY_HEADROOM)
+            await set_proxy_bid(session, bidder.id, auction.id, request, clock)
 
 
 def _can_bid(partner: Partner, auction: Auction) -> bool:

@@ -1,25 +1,36 @@
 """Sets and stops proxy bids. A leader's change is secret: no new version and no event."""
 
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from motoboli.auctions.locks import lock_auction
 from motoboli.bids.deposit import calculate_deposit
 from motoboli.bids.rules import Offer, check_bidding_open, check_funds, check_leader_maximum
+from motoboli.bids.schemas import ProxyBidRequest
 from motoboli.bids.service import apply_offer
 from motoboli.core.clock import Clock
+from motoboli.idempotency.service import claim_idempotency_key
 from motoboli.wallets.service import lock_wallet, set_leader_deposit
 
 
 async def set_proxy_bid(
-    session: AsyncSession, partner_id: UUID, auction_id: UUID, maximum_amount: int, clock: Clock
+    session: AsyncSession,
+    partner_id: UUID,
+    auction_id: UUID,
+    request: ProxyBidRequest,
+    clock: Clock,
 ) -> None:
+    route = f"/auctions/{auction_id}/proxy-bid"
+    claim = await claim_idempotency_key(session, partner_id, route, request, clock.now())
+    if claim.is_repeat:
+        return
+    maximum_amount = request.maximum_amount
     auction = await lock_auction(session, auction_id)
     now = clock.now()
     if auction.highest_bid is None or auction.highest_bidder_id != partner_id:
         offer = Offer(maximum_amount, is_proxy=True)
-        await apply_offer(session, auction, partner_id, offer, uuid4(), now)
+        await apply_offer(session, auction, partner_id, offer, claim.resource_id, now)
         return
 
     check_bidding_open(auction, now)

@@ -51,9 +51,7 @@ async def set_proxy_bid(
     """Start a proxy bid, or change the maximum of the caller's leading one."""
     queue = context.bid_queues.get_semaphore(auction_id)
     async with queue, context.database.begin_transaction() as session:
-        await proxy_bids.set_proxy_bid(
-            session, partner.id, auction_id, body.maximum_amount, context.clock
-        )
+        await proxy_bids.set_proxy_bid(session, partner.id, auction_id, body, context.clock)
     return ProxyBidResult(auction=await responses.load_detail(auction_id))
 
 

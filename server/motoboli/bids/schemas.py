@@ -14,7 +14,7 @@ class BidRequest(IdempotentRequest):
     amount: Amount
 
 
-class ProxyBidRequest(ApiModel):
+class ProxyBidRequest(IdempotentRequest):
     maximum_amount: Amount
 
 

@@ -73,3 +73,16 @@ async def test_key_of_a_rejected_bid_can_be_used_again(market, live_auction, par
     result = await partner.place_bid(live_auction, 50_000, KEY)
 
     assert result["bid"]["status"] == "leading"
+
+
+async def test_repeated_proxy_bid_reports_the_win_after_the_close(
+    market, live_auction, first_bidder
+):
+    path = f"/auctions/{live_auction['id']}/proxy-bid"
+    body = {"maximumAmount": 60_000, "idempotencyKey": "proxy-key"}
+    await first_bidder.put_json(path, body)
+    await market.close_auction(live_auction)
+
+    result = await first_bidder.put_json(path, body)
+
+    assert result["auction"]["myBidStatus"] == "won"
