@@ -17,15 +17,16 @@ class Command(Enum):
 
 # A string is a serialised event.
 QueueItem = str | Command
+EventQueue = asyncio.Queue[QueueItem]
 
 
 class EventHub:
     def __init__(self) -> None:
-        self._queues: defaultdict[UUID, set[asyncio.Queue[QueueItem]]] = defaultdict(set)
+        self._queues: defaultdict[UUID, set[EventQueue]] = defaultdict(set)
 
     @contextmanager
-    def subscribe_partner(self, partner_id: UUID) -> Iterator[asyncio.Queue[QueueItem]]:
-        queue = asyncio.Queue[QueueItem](MAXIMUM_QUEUE_LENGTH)
+    def subscribe_partner(self, partner_id: UUID) -> Iterator[EventQueue]:
+        queue = EventQueue(MAXIMUM_QUEUE_LENGTH)
         self._queues[partner_id].add(queue)
         try:
             yield queue
@@ -44,7 +45,7 @@ class EventHub:
             _enqueue_item(queue, item)
 
 
-def _enqueue_item(queue: asyncio.Queue[QueueItem], item: QueueItem) -> None:
+def _enqueue_item(queue: EventQueue, item: QueueItem) -> None:
     """Never wait for a slow client: replace its backlog with one RESYNC."""
     if queue.full():
         while not queue.empty():

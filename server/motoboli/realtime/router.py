@@ -1,5 +1,6 @@
 import asyncio
 from contextlib import suppress
+from datetime import datetime
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 
@@ -13,7 +14,7 @@ from motoboli.core.errors import (
     UnauthenticatedError,
 )
 from motoboli.dependencies import Context
-from motoboli.realtime.hub import Command
+from motoboli.realtime.hub import Command, EventQueue
 from motoboli.realtime.schemas import ConnectionEvent, RealtimeEvent
 
 AUTHENTICATION_TIMEOUT_SECONDS = 5
@@ -38,9 +39,7 @@ async def stream_events(websocket: WebSocket, context: Context) -> None:
     try:
         async with asyncio.timeout(AUTHENTICATION_TIMEOUT_SECONDS):
             token = await _receive_text(websocket)
-        async with asyncio.TaskGroup() as tasks:
-            tasks.create_task(_forward_events(websocket, context, token))
-            tasks.create_task(_wait_for_disconnect(websocket))
+        await _run_subscription(websocket, context, token)
     except* WebSocketDisconnect:
         pass
     except* DatabaseUnavailableError:
@@ -49,23 +48,34 @@ async def stream_events(websocket: WebSocket, context: Context) -> None:
         await _close_socket(websocket, UNAUTHENTICATED_CLOSE_CODE)
 
 
-async def _forward_events(websocket: WebSocket, context: AppContext, token: str) -> None:
+async def _run_subscription(websocket: WebSocket, context: AppContext, token: str) -> None:
+    """Authenticate before the task group starts: cancelling a query discards its connection."""
     auth_session = await _authenticate_socket(context, token)
     with context.event_hub.subscribe_partner(auth_session.partner_id) as queue:
         # A revocation between the check above and the subscription reached no queue.
         await _authenticate_socket(context, token)
         await websocket.send_text(ConnectionEvent(type="ready").model_dump_json())
-        while True:
-            item = await queue.get()
-            if context.clock.now() >= auth_session.expires_at:
-                raise UnauthenticatedError
-            if isinstance(item, str):
-                await websocket.send_text(item)
-                continue
-            # RESYNC authenticates too, because the lost events may include an access change.
-            await _authenticate_socket(context, token)
-            if item == Command.RESYNC:
-                await websocket.send_text(ConnectionEvent(type="resync").model_dump_json())
+        async with asyncio.TaskGroup() as tasks:
+            tasks.create_task(_wait_for_disconnect(websocket))
+            tasks.create_task(
+                _forward_events(websocket, context, queue, token, auth_session.expires_at)
+            )
+
+
+async def _forward_events(
+    websocket: WebSocket, context: AppContext, queue: EventQueue, token: str, expires_at: datetime
+) -> None:
+    while True:
+        item = await queue.get()
+        if context.clock.now() >= expires_at:
+            raise UnauthenticatedError
+        if isinstance(item, str):
+            await websocket.send_text(item)
+            continue
+        # RESYNC authenticates too, because the lost events may include an access change.
+        await _authenticate_socket(context, token)
+        if item == Command.RESYNC:
+            await websocket.send_text(ConnectionEvent(type="resync").model_dump_json())
 
 
 async def _authenticate_socket(context: AppContext, token: str) -> AuthSession:

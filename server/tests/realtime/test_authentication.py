@@ -1,8 +1,12 @@
 import pytest
+from sqlalchemy import text
 
 from motoboli.realtime import router
+from tests.support.processes import wait_until
 
 UNAUTHENTICATED = 4401
+LIST_PROCESSES = "SELECT pid FROM pg_stat_activity WHERE datname = current_database()"
+LIST_BLOCKED_PROCESSES = f"{LIST_PROCESSES} AND wait_event_type = 'Lock'"
 
 
 @pytest.mark.parametrize("first_frame", ["", "not a token", "टोकन", b"binary"])
@@ -58,3 +62,18 @@ async def test_expired_session_is_closed_at_its_next_event(market, subscribe_cli
     await market.create_auction()
 
     assert await socket.wait_for_close_code() == UNAUTHENTICATED
+
+
+async def test_disconnect_during_authentication_keeps_the_pooled_connection(
+    market, open_socket, subscribe_client, partner
+):
+    async with market.context.database.begin_transaction() as session:
+        await session.execute(text("LOCK TABLE auth_sessions"))
+        socket = await open_socket()
+        await socket.send(partner.token)
+        [blocked_process] = await wait_until(lambda: market.execute_sql(LIST_BLOCKED_PROCESSES))
+
+        await socket.close()
+    await subscribe_client(partner)
+
+    assert blocked_process in await market.execute_sql(LIST_PROCESSES)
