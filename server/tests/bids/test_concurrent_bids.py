@@ -74,3 +74,33 @@ async def test_bids_queued_on_one_auction_do_not_block_another(market, first_bid
     await queued_bids
 
     assert get_error(response) == ACCEPTED
+
+
+async def test_close_job_does_not_overtake_an_uncommitted_extension(
+    market, live_auction, first_bidder
+):
+    set_time_left(market, live_auction, seconds=1)
+
+    async with hold_row_lock(
+        market, "wallets", first_bidder.profile, "partner_id"
+    ) as queue_request:
+        bid = await queue_request(first_bidder.send_bid(live_auction, 50_000))
+        market.advance_clock(seconds=2)
+        await market.run_jobs()
+    response = await bid
+    await market.run_jobs()
+
+    assert get_error(response) == ACCEPTED
+    assert (await first_bidder.get_auction(live_auction))["status"] == "live"
+
+
+async def test_highest_of_concurrent_proxy_bids_leads_at_the_second_price(market, live_auction):
+    maximums = range(60_000, 120_000, 10_000)
+    bidders = {maximum: await market.create_partner(balance=20_000) for maximum in maximums}
+
+    await asyncio.gather(
+        *(bidder.send_proxy_bid(live_auction, maximum) for maximum, bidder in bidders.items())
+    )
+
+    auction = await bidders[110_000].get_auction(live_auction)
+    assert (auction["myBidStatus"], auction["highestBid"]) == ("leading", 100_500)

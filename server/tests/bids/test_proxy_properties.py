@@ -1,16 +1,22 @@
-"""Random sequences of proxy bids. The market fixture checks the wallet invariants at the end."""
+"""Seeded random sequences of offers, through the API and through the pure resolution rule."""
 
 import random
-from operator import itemgetter
+from operator import attrgetter, itemgetter
 
 import pytest
+from hypothesis import given, settings, strategies
 
+from motoboli.bids.rules import Offer, resolve_offer
 from tests.support.client import get_error
 from tests.support.invariants import assert_invariants
 
 OFFER_COUNT = 20
 # Added to the highest maximum so far: below it, equal to it, and around one increment above it.
 MAXIMUM_OFFSETS = (-3_000, -500, -1, 0, 0, 1, 499, 500, 501, 6_000)
+# A narrow range of amounts makes ties frequent.
+OFFER_SEQUENCES = strategies.lists(
+    strategies.builds(Offer, amount=strategies.integers(1_000, 1_060))
+)
 
 
 @pytest.mark.parametrize("seed", range(8))
@@ -40,6 +46,32 @@ async def test_earliest_highest_maximum_leads_and_pays_no_more_than_it(market, l
     await market.close_auction(live_auction)
     sale = await leader.get_json(f"/sales/{live_auction['id']}")
     assert sale["price"] <= highest_maximum
+
+
+@settings(derandomize=True, deadline=None, max_examples=300)
+@given(offers=OFFER_SEQUENCES, min_increment=strategies.integers(1, 10))
+def test_mixed_offers_resolve_to_the_earliest_highest_amount(offers, min_increment):
+    minimum_bid, leading_offer, valid_offers = 1_000, None, []
+
+    for offer in offers:
+        if offer.amount < minimum_bid:
+            continue
+        valid_offers.append(offer)
+        resolution = resolve_offer(
+            offer,
+            minimum_bid=minimum_bid,
+            min_increment=min_increment,
+            leader_maximum=leading_offer.amount
+            if leading_offer and leading_offer.is_proxy
+            else None,
+        )
+        leading_offer = offer if resolution.does_offer_lead else leading_offer
+        minimum_bid = resolution.price + min_increment
+
+        losing_amounts = [item.amount for item in valid_offers if item is not leading_offer]
+        assert leading_offer is max(valid_offers, key=attrgetter("amount"))
+        assert max(losing_amounts, default=1_000) <= resolution.price <= leading_offer.amount
+        assert leading_offer.is_proxy or resolution.price == leading_offer.amount
 
 
 def calculate_second_price(offers):
