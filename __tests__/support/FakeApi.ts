@@ -1,5 +1,6 @@
 import {
   AxiosError,
+  CanceledError,
   type AxiosAdapter,
   type AxiosProgressEvent,
   type InternalAxiosRequestConfig,
@@ -58,7 +59,10 @@ export class FakeApi {
     const request = toRecordedRequest(config);
     this.requests.push(request);
 
-    const { status, data } = await this.findHandler(request.route)(request);
+    const { status, data } = await Promise.race([
+      this.findHandler(request.route)(request),
+      rejectOnAbort(config),
+    ]);
     const response = {
       status,
       data: updateServerTime(data),
@@ -167,6 +171,12 @@ function updateServerTime(data: unknown): unknown {
 
 function toErrorResponse({ status, ...body }: FakeError): FakeResponse {
   return { status, data: { details: {}, ...body } };
+}
+
+function rejectOnAbort({ signal }: InternalAxiosRequestConfig): Promise<never> {
+  return new Promise((_resolve, reject) => {
+    signal?.addEventListener?.('abort', () => reject(new CanceledError()));
+  });
 }
 
 function rejectConnection(): Promise<never> {

@@ -69,7 +69,6 @@ export const api = pagedApi.enhanceEndpoints({
     cancelAuction: { invalidatesTags: ['Listings', 'AuctionList', 'Auction'] },
     getVehicle: { providesTags: getVehicleTags },
     updateVehicle: { invalidatesTags: getVehicleTags },
-    uploadMedia: { invalidatesTags: getVehicleTags },
     deleteMedia: { invalidatesTags: getVehicleTags },
     setCoverPhoto: { invalidatesTags: getVehicleTags },
 

@@ -18,10 +18,13 @@ import { addAuctionListeners } from './listeners/auctionListeners';
 import { addOfflineCacheListeners } from './listeners/offlineCacheListeners';
 import { addRefreshListeners } from './listeners/refreshListeners';
 import { addSessionListeners } from './listeners/sessionListeners';
+import { addUploadListeners } from './listeners/uploadListeners';
+import { draftStepChanged, newDraftReset } from './listingDraftsSlice';
 import { createPersistConfig } from './persistConfig';
 import { rootReducer } from './rootReducer';
 import { restoreSession } from './sessionThunks';
 import type { AppDispatch, RootState } from './types';
+import { uploadQueued, uploadRemoved } from './uploadsSlice';
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
@@ -40,7 +43,8 @@ export function createStore(options: ServiceOptions): AppStore {
         immutableCheck: false,
         serializableCheck: {
           ignoreState: true,
-          ignoredActions: [FLUSH, PERSIST],
+          // The file of an upload can be a Blob.
+          ignoredActions: [FLUSH, PERSIST, uploadQueued.type],
         },
       })
         .prepend(listenerMiddleware)
@@ -54,9 +58,18 @@ export function createStore(options: ServiceOptions): AppStore {
   addAuctionListeners(startListening);
   addOfflineCacheListeners(startListening);
   addRefreshListeners(startListening);
+  addUploadListeners(startListening);
   // These changes must reach storage even if the OS ends the app straight away.
   startListening({
-    matcher: isAnyOf(partnerSignedIn, sessionEnded, appBackgrounded),
+    matcher: isAnyOf(
+      partnerSignedIn,
+      sessionEnded,
+      appBackgrounded,
+      draftStepChanged,
+      newDraftReset,
+      uploadQueued,
+      uploadRemoved,
+    ),
     effect: () => persistor.flush(),
   });
 

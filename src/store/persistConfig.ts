@@ -2,6 +2,7 @@ import type { PersistConfig } from 'redux-persist';
 
 import type { KeyValueStorage } from '../device/types';
 import type { RootState } from './types';
+import { uploadsTransform } from './uploadsSlice';
 
 /** Increase this when a persisted slice or a cached response changes shape. */
 const STORAGE_VERSION = 1;
@@ -11,7 +12,9 @@ const WRITE_INTERVAL_MS = 5_000;
 const PERSISTED_SLICES: (keyof RootState)[] = [
   'account',
   'appearance',
+  'listingDrafts',
   'offlineCache',
+  'uploads',
 ];
 
 export function createPersistConfig(
@@ -22,6 +25,7 @@ export function createPersistConfig(
     storage,
     version: STORAGE_VERSION,
     whitelist: PERSISTED_SLICES,
+    transforms: [uploadsTransform],
     throttle: WRITE_INTERVAL_MS,
     // After the default timeout of 5 s, a slow read would discard the stored state.
     timeout: 0,

@@ -6,9 +6,11 @@ import { appearanceSlice } from './appearanceSlice';
 import { appStateSlice } from './appStateSlice';
 import { authSlice } from './authSlice';
 import { connectivitySlice } from './connectivitySlice';
+import { listingDraftsSlice } from './listingDraftsSlice';
 import { offlineCacheSlice } from './offlineCacheSlice';
 import { serverClockSlice } from './serverClockSlice';
 import { toastsSlice } from './toastsSlice';
+import { uploadsSlice } from './uploadsSlice';
 
 export const rootReducer = combineSlices(
   api,
@@ -17,7 +19,9 @@ export const rootReducer = combineSlices(
   appStateSlice,
   authSlice,
   connectivitySlice,
+  listingDraftsSlice,
   offlineCacheSlice,
   serverClockSlice,
   toastsSlice,
+  uploadsSlice,
 );

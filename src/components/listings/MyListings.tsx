@@ -6,18 +6,19 @@ import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { usePollingOptions } from '../../hooks/usePollingOptions';
 import { api } from '../../services/api';
 import type { AuctionStatus, Listing } from '../../services/generatedApi';
+import { getUniqueItems } from '../../services/queryResult';
 import { sizes, spacing } from '../../theme/tokens';
 import { PagedList } from '../common/PagedList';
 import { Chip } from '../ui/Chip';
 import { ChipGroup } from '../ui/ChipGroup';
 import { Column } from '../ui/Column';
+import { CancelAuctionDialog } from './CancelAuctionDialog';
 import { ListingCard } from './ListingCard';
-import { ListingFilters } from './ListingFilters';
 import { ListingsEmptyState } from './ListingsEmptyState';
+import { ListingsHeader } from './ListingsHeader';
 import { ListingSkeletons } from './ListingSkeletons';
 
 const STATUSES: AuctionStatus[] = ['live', 'scheduled', 'closed', 'cancelled'];
-const SEARCH_DELAY_MS = 300;
 
 /** Fills its parent and has its own gutter. */
 export function MyListings(): ReactElement {
@@ -25,16 +26,25 @@ export function MyListings(): ReactElement {
   const [status, setStatus] = useState<AuctionStatus>('live');
   const [searchText, setSearchText] = useState('');
   const [allOperators, setAllOperators] = useState(false);
-  const search = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
+  const search = useDebouncedValue(searchText.trim());
   const query = api.useListingsInfiniteQuery(
     { status, search: search || undefined, allOperators },
     usePollingOptions(),
   );
 
-  const renderListing = useCallback(
-    ({ item }: { item: Listing }) => <ListingCard listing={item} />,
-    [],
-  );
+  const [listingToCancel, setListingToCancel] = useState<Listing>();
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
+
+  const openCancelDialog = useCallback((listing: Listing) => {
+    setListingToCancel(listing);
+    setIsDialogVisible(true);
+  }, []);
+
+  /** Bids keep arriving while the dialog is open. */
+  function getLatestListing(listing: Listing): Listing {
+    const listings = getUniqueItems(query.currentData?.pages);
+    return listings.find(({ id }) => id === listing.id) ?? listing;
+  }
 
   return (
     <Column flex={1}>
@@ -53,9 +63,11 @@ export function MyListings(): ReactElement {
       <PagedList
         key={status}
         query={query}
-        renderItem={renderListing}
+        renderItem={({ item }) => (
+          <ListingCard listing={item} onCancel={openCancelDialog} />
+        )}
         ListHeaderComponent={
-          <ListingFilters
+          <ListingsHeader
             searchText={searchText}
             allOperators={allOperators}
             onSearchTextChange={setSearchText}
@@ -71,6 +83,14 @@ export function MyListings(): ReactElement {
           />
         }
       />
+      {listingToCancel && (
+        <CancelAuctionDialog
+          key={listingToCancel.id}
+          isVisible={isDialogVisible}
+          listing={getLatestListing(listingToCancel)}
+          onClose={() => setIsDialogVisible(false)}
+        />
+      )}
     </Column>
   );
 }

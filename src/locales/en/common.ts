@@ -38,6 +38,7 @@ export const common = {
     message: 'We will keep trying to connect.',
     savedData: 'Last updated {{time}}.',
   },
+  callFailed: 'The call to {{phone}} was not started',
   crash: {
     title: 'Something went wrong',
     message: 'Your bids and your wallet are safe. Restart the app to carry on.',

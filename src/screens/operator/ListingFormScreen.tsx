@@ -1,12 +1,16 @@
 import type { ReactElement } from 'react';
 
-import { BackHeader } from '../../components/common/BackHeader';
+import { ExistingListing } from '../../components/listingForm/ExistingListing';
+import { NewListing } from '../../components/listingForm/NewListing';
 import { Screen } from '../../components/ui/Screen';
+import type { RootScreenProps } from '../../navigation/types';
 
-export function ListingFormScreen(): ReactElement {
+export function ListingFormScreen({
+  route: { params },
+}: RootScreenProps<'ListingForm'>): ReactElement {
   return (
     <Screen>
-      <BackHeader />
+      {params.mode === 'new' ? <NewListing /> : <ExistingListing {...params} />}
     </Screen>
   );
 }

@@ -2,35 +2,39 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { MAX_NAME_LENGTH } from '../../services/listing/fieldSchemas';
 import { spacing } from '../../theme/tokens';
 import { Column } from '../ui/Column';
 import { Row } from '../ui/Row';
 import { SearchField } from '../ui/SearchField';
 import { Text } from '../ui/Text';
 import { TextLink } from '../ui/TextLink';
+import { DraftReminder } from './DraftReminder';
 
-interface ListingFiltersProps {
+interface ListingsHeaderProps {
   searchText: string;
   allOperators: boolean;
   onSearchTextChange: (searchText: string) => void;
   onAllOperatorsChange: (allOperators: boolean) => void;
 }
 
-export function ListingFilters({
+export function ListingsHeader({
   searchText,
   allOperators,
   onSearchTextChange,
   onAllOperatorsChange,
-}: ListingFiltersProps): ReactElement {
+}: ListingsHeaderProps): ReactElement {
   const { t } = useTranslation('listing');
   const scope = allOperators ? 'all' : 'own';
 
   return (
     <Column gap="md" style={styles.filters}>
+      <DraftReminder />
       <SearchField
         label={t('list.search')}
         placeholder={t('list.searchPlaceholder')}
         clearLabel={t('list.clearSearch')}
+        maxLength={MAX_NAME_LENGTH}
         value={searchText}
         onChangeText={onSearchTextChange}
       />

@@ -1,0 +1,30 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ListingDraft } from '../../services/listing/listingDraft';
+import { ScreenHeader } from '../ui/ScreenHeader';
+
+interface ListingFormHeaderProps {
+  mode: ListingDraft['mode'];
+  trailing?: ReactNode;
+}
+
+export function ListingFormHeader({
+  mode,
+  trailing,
+}: ListingFormHeaderProps): ReactElement {
+  const { t } = useTranslation('listing');
+  const navigation = useNavigation();
+
+  return (
+    <ScreenHeader
+      title={t(`form.titles.${mode}`)}
+      backIcon="close"
+      backLabel={t('form.close')}
+      // ExitGuard would turn goBack into a move to the previous step.
+      onBack={() => navigation.dispatch(StackActions.pop())}
+      trailing={trailing}
+    />
+  );
+}

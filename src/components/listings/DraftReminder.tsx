@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppSelector } from '../../hooks/useStore';
+import { selectNewDraft } from '../../store/listingDraftsSlice';
+import { countUploads, selectDraftUploads } from '../../store/uploadsSlice';
+import { MenuGroup } from '../ui/MenuGroup';
+import { MenuRow } from '../ui/MenuRow';
+
+/** Leads back to an unfinished new listing, and reports on its uploads. */
+export function DraftReminder(): ReactElement | null {
+  const { t } = useTranslation('listing');
+  const navigation = useNavigation();
+  const draft = useAppSelector(selectNewDraft);
+  const uploads = useAppSelector(state => selectDraftUploads(state, draft.id));
+  const { pendingCount, failedCount } = countUploads(uploads);
+
+  function getUploadStatus(): string | undefined {
+    if (failedCount > 0) {
+      return t('terms.review.failed', { count: failedCount });
+    }
+    return pendingCount > 0
+      ? t('terms.review.pending', { count: pendingCount })
+      : undefined;
+  }
+
+  if (!draft.isModified) {
+    return null;
+  }
+  return (
+    <MenuGroup>
+      <MenuRow
+        icon="file-document-edit-outline"
+        tone={failedCount > 0 ? 'caution' : 'brand'}
+        label={t('list.continueDraft')}
+        value={getUploadStatus()}
+        onPress={() => navigation.navigate('ListingForm', { mode: 'new' })}
+      />
+    </MenuGroup>
+  );
+}
