@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { AuctionSummary } from '../../services/generatedApi';
 import { spacing } from '../../theme/tokens';
@@ -19,6 +19,9 @@ import { AuctionCardPrices } from './AuctionCardPrices';
 import { BidStatusBadge } from './BidStatusBadge';
 import { WatchButton } from './WatchButton';
 
+/** In a narrower window a badge beside the vehicle name would wrap the name. */
+const INLINE_STATUS_MINIMUM_WIDTH = 360;
+
 interface AuctionCardProps {
   auction: AuctionSummary;
 }
@@ -27,6 +30,8 @@ export const AuctionCard = memo(function AuctionCardContent({
   auction,
 }: AuctionCardProps): ReactElement {
   const navigation = useNavigation();
+  const isStatusInline =
+    useWindowDimensions().width >= INLINE_STATUS_MINIMUM_WIDTH;
 
   return (
     <View>
@@ -36,7 +41,7 @@ export const AuctionCard = memo(function AuctionCardContent({
         }
       >
         <Card padding="none">
-          <AuctionCardPhoto auction={auction} />
+          <AuctionCardPhoto auction={auction} hasBidStatus={!isStatusInline} />
           <Column gap="md" style={styles.body}>
             <Row gap="sm" align="flex-start">
               <Column flex={1}>
@@ -47,7 +52,9 @@ export const AuctionCard = memo(function AuctionCardContent({
                   {formatVehicleSummary(auction.vehicle)}
                 </Text>
               </Column>
-              <BidStatusBadge status={auction.myBidStatus} />
+              {isStatusInline && (
+                <BidStatusBadge status={auction.myBidStatus} />
+              )}
             </Row>
             <Divider />
             <AuctionCardPrices auction={auction} />

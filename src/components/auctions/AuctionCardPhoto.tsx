@@ -6,16 +6,19 @@ import type { AuctionSummary } from '../../services/generatedApi';
 import { spacing } from '../../theme/tokens';
 import { Badge } from '../ui/Badge';
 import { RemoteImage } from '../ui/RemoteImage';
+import { BidStatusBadge } from './BidStatusBadge';
 import { CountdownBadge } from './CountdownBadge';
 
-export const CARD_PHOTO_ASPECT_RATIO = 16 / 9;
+export const CARD_PHOTO_ASPECT_RATIO = 15 / 8;
 
 interface AuctionCardPhotoProps {
   auction: AuctionSummary;
+  hasBidStatus: boolean;
 }
 
 export function AuctionCardPhoto({
   auction,
+  hasBidStatus,
 }: AuctionCardPhotoProps): ReactElement {
   const { thumbUrl, mediaCount } = auction.vehicle;
   const photoUrl = useMediaUrl(thumbUrl);
@@ -28,6 +31,9 @@ export function AuctionCardPhoto({
         style={styles.photo}
       />
       <CountdownBadge auction={auction} isOnPhoto style={styles.countdown} />
+      {hasBidStatus && (
+        <BidStatusBadge status={auction.myBidStatus} style={styles.bidStatus} />
+      )}
       {mediaCount > 1 && (
         <View aria-hidden style={styles.mediaCount}>
           <Badge
@@ -44,5 +50,6 @@ export function AuctionCardPhoto({
 const styles = StyleSheet.create({
   photo: { aspectRatio: CARD_PHOTO_ASPECT_RATIO },
   countdown: { position: 'absolute', top: spacing.md, left: spacing.md },
+  bidStatus: { position: 'absolute', bottom: spacing.md, left: spacing.md },
   mediaCount: { position: 'absolute', right: spacing.md, bottom: spacing.md },
 });

@@ -3,11 +3,12 @@ import { z } from 'zod';
 
 import { i18n } from '../../locales/i18n';
 import type { AuctionSort, FuelType } from '../../services/generatedApi';
+import { MAXIMUM_AMOUNT } from '../../utils/amountSchema';
 import { formatRupees, groupDigits } from '../../utils/formatNumber';
 import { parseAmount } from '../../utils/parseNumber';
 import type { AuctionFilters } from './auctionFilters';
 
-const PRICE_LIMITS = { minimum: 0, maximum: 10_000_000 };
+const PRICE_LIMITS = { minimum: 0, maximum: MAXIMUM_AMOUNT };
 const YEAR_LIMITS = { minimum: 1900, maximum: 2100 };
 
 const t = i18n.getFixedT(null, 'auctions', 'filters');
