@@ -29,6 +29,7 @@ ROUTES_BY_AUDIENCE = {
         "POST /auth/verify",
         "POST /partners",
         "GET /checkout/return",
+        "GET /checkout/fonts/inter-{weight}.woff2",
         # These two need no token, and answer 404 unless the URL is signed.
         "GET /checkout/bank-transfer/{top_up_id}",
         "POST /checkout/bank-transfer/{top_up_id}",
