@@ -7,6 +7,7 @@ from hypothesis import HealthCheck, seed, settings
 from hypothesis import strategies as st
 from hypothesis.stateful import (
     RuleBasedStateMachine,
+    initialize,
     invariant,
     precondition,
     rule,
@@ -103,6 +104,12 @@ class MarketStateMachine(RuleBasedStateMachine):
             if auction["winnerId"]:
                 self.sold_auctions.append(auction)
                 self.expected_totals[auction["winnerId"]] -= calculate_part_payment(auction)
+
+    @initialize(offers=OFFER_LISTS)
+    def create_first_sales(self, offers):
+        first_auction, second_auction = self.live_auctions
+        self.place_bids(first_auction, offers)
+        self.advance_time(second_auction, offers, minutes=60)
 
     @rule(auction=AUCTIONS, offers=OFFER_LISTS)
     def place_bids(self, auction, offers):
