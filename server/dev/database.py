@@ -1,13 +1,16 @@
 """Creates, migrates and drops databases, for the dev server, the tests and the benchmarks."""
 
 import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from urllib.parse import unquote, urlsplit
+from uuid import uuid4
 
 import asyncpg
 from alembic import command
 from alembic.config import Config
 
-from dev.settings import SERVER_DIRECTORY
+from dev.settings import SERVER_DIRECTORY, DevSettings
 from motoboli.core.database import open_connection
 from motoboli.core.errors import DatabaseUnavailableError
 
@@ -30,6 +33,17 @@ def prepare_database(database_url: str) -> None:
 
 def drop_database(database_url: str) -> None:
     asyncio.run(_execute_on_server(database_url, "DROP DATABASE IF EXISTS {name} WITH (FORCE)"))
+
+
+@asynccontextmanager
+async def create_temporary_database() -> AsyncIterator[str]:
+    """Yield the URL of a new migrated database, and drop it when the block ends."""
+    url = replace_database_name(DevSettings().database_url, f"motoboli_test_{uuid4().hex}")
+    await asyncio.to_thread(prepare_database, url)
+    try:
+        yield url
+    finally:
+        await asyncio.to_thread(drop_database, url)
 
 
 async def _create_missing_database(database_url: str) -> None:

@@ -29,6 +29,8 @@ from motoboli.wallets.queries import find_wallet_discrepancies
 MAXIMUM_SOCKET_FRAME_BYTES = 4096
 # Longer than the app's 30-second list refresh and a reverse proxy's idle timeout.
 KEEP_ALIVE_SECONDS = 75
+# Without a limit, one stalled upload keeps a worker from exiting.
+SHUTDOWN_TIMEOUT_SECONDS = 30
 
 
 def run_server(arguments: argparse.Namespace) -> None:
@@ -42,6 +44,7 @@ def run_server(arguments: argparse.Namespace) -> None:
         access_log=False,
         server_header=False,
         timeout_keep_alive=KEEP_ALIVE_SECONDS,
+        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
         ws_max_size=MAXIMUM_SOCKET_FRAME_BYTES,
         ws_per_message_deflate=False,
     )

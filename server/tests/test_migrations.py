@@ -3,11 +3,10 @@ import asyncio
 import pytest
 from alembic import command
 
-from dev.database import build_alembic_config
+from dev.database import build_alembic_config, create_temporary_database
+from dev.processes import run_module
 from tests.support.client import get_error
-from tests.support.databases import create_temporary_database
 from tests.support.market import Market
-from tests.support.processes import run_module
 
 SELECT_TABLE_NAMES = "SELECT tablename FROM pg_tables WHERE schemaname = 'public'"
 

@@ -1,5 +1,6 @@
 """Converts every exception into the one error body."""
 
+import logging
 from http import HTTPStatus
 
 from fastapi import FastAPI, Request
@@ -10,12 +11,15 @@ from starlette.requests import ClientDisconnect
 
 from motoboli.core.errors import (
     ApiError,
+    DatabaseUnavailableError,
     ErrorBody,
     MethodNotAllowedError,
     NotFoundError,
     PayloadTooLargeError,
     ValidationFailedError,
 )
+
+logger = logging.getLogger(__name__)
 
 UNREADABLE_BODY_MESSAGES = {"body": "We could not read this request."}
 
@@ -34,6 +38,8 @@ def create_error_response(error: ApiError) -> JSONResponse:
 
 
 async def _handle_error(_request: Request, error: Exception) -> JSONResponse:
+    if isinstance(error, DatabaseUnavailableError):
+        logger.warning("The database is unavailable: %r", error.__cause__)
     response = create_error_response(_convert_to_api_error(error))
     if isinstance(error, HTTPException) and error.headers:
         response.headers.update(error.headers)

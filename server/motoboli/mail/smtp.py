@@ -1,3 +1,4 @@
+import ssl
 from email.headerregistry import Address
 from email.message import EmailMessage
 from email.utils import make_msgid
@@ -17,6 +18,8 @@ class SmtpMailSender:
     def __init__(self, settings: SmtpSettings, clock: Clock) -> None:
         self._settings = settings
         self._clock = clock
+        # Built once, because loading the certificate authorities is slow.
+        self._tls_context = ssl.create_default_context()
 
     async def send_mail(self, recipient: str, mail: Mail) -> None:
         settings = self._settings
@@ -31,6 +34,7 @@ class SmtpMailSender:
                 password=password.get_secret_value() if password else None,
                 use_tls=settings.smtp_security == "tls",
                 start_tls=settings.smtp_security == "starttls",
+                tls_context=self._tls_context,
                 timeout=SMTP_TIMEOUT_SECONDS,
             )
         except (aiosmtplib.SMTPException, OSError, ValueError) as error:

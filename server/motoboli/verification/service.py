@@ -107,5 +107,5 @@ async def _lock_partner_with_status(
 ) -> Partner:
     partner = await _lock_managed_partner(session, partner_id)
     if partner.status != expected_status:
-        raise ConflictError(f"{partner.business_name} is now {partner.status}. Refresh the list.")
+        raise ConflictError(f"{partner.business_name} is now {partner.status}.")
     return partner

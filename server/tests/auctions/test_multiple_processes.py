@@ -6,11 +6,11 @@ import json
 import pytest
 from sqlalchemy import text
 
-from tests.support.databases import create_temporary_database
+from dev.database import create_temporary_database
+from dev.processes import TIMEOUT_SECONDS, wait_until
+from dev.smtp_server import run_smtp_server
 from tests.support.invariants import assert_invariants
-from tests.support.processes import TIMEOUT_SECONDS, wait_until
 from tests.support.release_server import run_release_server
-from tests.support.smtp_server import run_smtp_server
 
 END_AUCTIONS = """
     UPDATE auctions SET end_at = now(), original_end_at = now() WHERE id = ANY(:ids)

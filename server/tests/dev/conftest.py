@@ -1,12 +1,12 @@
 import httpx
 import pytest
 
+from dev.database import create_temporary_database
 from dev.main import create_dev_adapters, create_dev_app
 from dev.seed.market import seed_database
 from dev.settings import DevSettings
 from motoboli.context import AppContext
 from tests.support.client import ApiClient
-from tests.support.databases import create_temporary_database
 from tests.support.invariants import assert_invariants
 
 

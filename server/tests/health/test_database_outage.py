@@ -5,9 +5,9 @@ from urllib.parse import urlsplit
 import pytest
 
 from dev.database import replace_database_name
+from dev.processes import wait_until
 from motoboli.core.database import open_connection
 from tests.support.client import get_error
-from tests.support.processes import wait_until
 
 UNAVAILABLE = (503, "service_unavailable")
 
@@ -79,6 +79,13 @@ async def test_request_gets_503_while_the_database_is_down(partner, faults, meth
         response = await partner.request(method, path, json={"email": partner.email})
 
     assert get_error(response) == UNAVAILABLE
+
+
+async def test_log_states_the_cause_of_a_503(partner, faults, caplog):
+    async with faults.refuse_connections():
+        await partner.get("/auctions")
+
+    assert "The database is unavailable: ObjectNotInPrerequisiteStateError" in caplog.text
 
 
 async def test_first_bid_after_an_outage_is_accepted(first_bidder, live_auction, faults):

@@ -1,11 +1,11 @@
 import pytest
 from aiosmtpd.smtp import AuthResult
 
+from dev.smtp_server import run_smtp_server
 from motoboli.core.clock import SystemClock
 from motoboli.core.settings import SmtpSettings
 from motoboli.mail.sender import Mail, MailDeliveryError
 from motoboli.mail.smtp import SmtpMailSender
-from tests.support.smtp_server import run_smtp_server
 
 RECIPIENT = "asha@example.com"
 MAIL = Mail(subject="You won Lot 1042 for ₹1,20,000", body="सह्याद्री मोटर्स owes ₹1,08,000.")
@@ -13,8 +13,8 @@ MAIL = Mail(subject="You won Lot 1042 for ₹1,20,000", body="सह्याद
 
 @pytest.fixture
 def create_sender(monkeypatch):
-    def create_trusting_sender(smtp_server, **settings):
-        monkeypatch.setenv("SSL_CERT_FILE", smtp_server.authority_path)
+    def create_trusting_sender(smtp_server, authority_path=None, **settings):
+        monkeypatch.setenv("SSL_CERT_FILE", authority_path or smtp_server.authority_path)
         smtp_settings = SmtpSettings(
             smtp_host="127.0.0.1",
             smtp_port=smtp_server.port,
@@ -53,7 +53,7 @@ async def test_attachment_arrives_intact(create_sender):
 
 
 async def test_sender_logs_in_with_its_credentials(create_sender):
-    async with run_smtp_server(authenticator=authenticate_login, auth_required=True) as server:
+    async with run_smtp_server(authenticator=authenticate_login) as server:
         sender = create_sender(server, smtp_username="mailer", smtp_password="correct")
 
         await sender.send_mail(RECIPIENT, MAIL)
@@ -62,7 +62,7 @@ async def test_sender_logs_in_with_its_credentials(create_sender):
 
 
 async def test_wrong_password_is_a_delivery_error(create_sender):
-    async with run_smtp_server(authenticator=authenticate_login, auth_required=True) as server:
+    async with run_smtp_server(authenticator=authenticate_login) as server:
         sender = create_sender(server, smtp_username="mailer", smtp_password="wrong")
 
         with pytest.raises(MailDeliveryError, match="SMTP code 535"):
@@ -78,10 +78,9 @@ async def test_server_without_tls_gets_no_mail(create_sender, security, expected
     assert server.messages == []
 
 
-async def test_server_with_an_untrusted_certificate_gets_no_mail(create_sender, monkeypatch):
-    async with run_smtp_server() as server:
-        sender = create_sender(server)
-        monkeypatch.delenv("SSL_CERT_FILE")
+async def test_server_with_an_untrusted_certificate_gets_no_mail(create_sender):
+    async with run_smtp_server() as server, run_smtp_server() as other_server:
+        sender = create_sender(server, authority_path=other_server.authority_path)
 
         with pytest.raises(MailDeliveryError, match="certificate verify failed"):
             await sender.send_mail(RECIPIENT, MAIL)

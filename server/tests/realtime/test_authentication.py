@@ -1,8 +1,8 @@
 import pytest
 from sqlalchemy import text
 
+from dev.processes import wait_until
 from motoboli.realtime import router
-from tests.support.processes import wait_until
 
 UNAUTHENTICATED = 4401
 LIST_PROCESSES = "SELECT pid FROM pg_stat_activity WHERE datname = current_database()"

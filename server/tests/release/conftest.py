@@ -1,8 +1,8 @@
 import pytest
 
-from tests.support.databases import create_temporary_database
+from dev.database import create_temporary_database
+from dev.smtp_server import run_smtp_server
 from tests.support.release_server import run_release_server
-from tests.support.smtp_server import run_smtp_server
 
 
 @pytest.fixture(scope="module")

@@ -1,9 +1,9 @@
 import pytest
 from pydantic import ValidationError
 
+from dev.processes import run_module
+from dev.release_environment import build_release_environment
 from motoboli.main import create_release_app
-from tests.support.processes import run_module
-from tests.support.release_server import build_release_environment
 
 REQUIRED_VARIABLES = {
     "DATABASE_URL",
@@ -44,7 +44,7 @@ def test_invalid_setting_is_refused_without_printing_its_value(
 ):
     environment = build_release_environment("postgresql:///unused", tmp_path, smtp_server)
     for name, value in (environment | {variable: invalid_value}).items():
-        monkeypatch.setenv(name, str(value))
+        monkeypatch.setenv(name, value)
 
     with pytest.raises(ValidationError, match=variable.lower()) as error_info:
         create_release_app()

@@ -6,6 +6,8 @@ from itertools import count
 
 from websockets.asyncio.client import connect
 
+from dev.processes import TIMEOUT_SECONDS, find_free_port, run_server_module
+from dev.release_environment import PROXY_HEADERS, build_release_environment
 from motoboli.core.clock import SystemClock
 from motoboli.core.database import Database
 from motoboli.partners.models import PartnerRole
@@ -13,29 +15,8 @@ from motoboli.partners.schemas import RegistrationRequest
 from motoboli.partners.service import create_account
 from tests.support.client import ApiClient
 from tests.support.payloads import build_auction_terms, build_registration, build_vehicle
-from tests.support.processes import TIMEOUT_SECONDS, find_free_port, run_server_module
 
-# What a TLS reverse proxy on the same host adds to each request.
-PROXY_HEADERS = {"X-Forwarded-Proto": "https"}
 UTR_NUMBERS = count(700_000_000_001)
-
-
-def build_release_environment(database_url, media_directory, smtp_server):
-    return {
-        "DATABASE_URL": database_url,
-        "SECRET_KEY": "3f9c1b7e5a2d48c6a0e7b1d9f4c8a6e2",
-        "PUBLIC_URL": "https://api.example.com",
-        "MEDIA_DIRECTORY": media_directory,
-        "SUPPORT_PHONE": "9000000100",
-        "SMTP_HOST": "127.0.0.1",
-        "SMTP_PORT": smtp_server.port,
-        "SMTP_SENDER": "team@example.com",
-        "SSL_CERT_FILE": smtp_server.authority_path,
-        "BANK_ACCOUNT_HOLDER": "MotoBoli Test Account",
-        "BANK_ACCOUNT_NUMBER": "000098765432",
-        "BANK_IFSC": "TEST0000001",
-        "BANK_UPI_ID": "test@invalid",
-    }
 
 
 @asynccontextmanager
