@@ -1,0 +1,62 @@
+import type { Page } from '@playwright/test';
+
+import type { SaleDetail, SaleStatus } from '../../src/services/generatedApi';
+import { signInThroughApi } from '../support/accounts';
+import { openMyBids } from '../support/auctionLists';
+import { captureScreen } from '../support/captureScreen';
+import { expect, test } from '../support/fixtures';
+
+const SALE_STATUSES: SaleStatus[] = [
+  'payment_due',
+  'paid',
+  'collected',
+  'forfeited',
+  'refunded',
+];
+
+async function openFirstSale(page: Page): Promise<void> {
+  await openMyBids(page, 'Won');
+  await page
+    .getByRole('button', { name: /purchase/ })
+    .first()
+    .click();
+}
+
+// A new sale would need the shared clock to advance, so a seeded one gets each status.
+for (const status of SALE_STATUSES) {
+  test(`Sale with the status ${status}`, async ({ api, apiUrl, openApp }) => {
+    const page = await openApp(await signInThroughApi(api, 'asha@example.com'));
+    await page.route(`${apiUrl}/sales/*`, async route => {
+      const sale = (await (await route.fetch()).json()) as SaleDetail;
+      const isUnpaid = status === 'payment_due' || status === 'forfeited';
+      const paidAt = isUnpaid ? null : sale.createdAt;
+      await route.fulfill({
+        json: { ...sale, status, paidAt, finishedAt: sale.createdAt },
+      });
+    });
+    await openFirstSale(page);
+    await expect(page.getByText('Auction won')).toBeVisible();
+
+    await captureScreen(page, `sale/${status}`);
+  });
+}
+
+test('Sale while loading', async ({ api, apiUrl, openApp }) => {
+  const page = await openApp(await signInThroughApi(api, 'asha@example.com'));
+  await page.route(`${apiUrl}/sales/*`, () => {});
+  await openFirstSale(page);
+  await expect(
+    page.getByRole('progressbar', { name: 'Loading' }),
+  ).toBeVisible();
+
+  await captureScreen(page, 'sale/loading');
+});
+
+test('Sale that fails to load', async ({ api, apiUrl, openApp }) => {
+  const page = await openApp(await signInThroughApi(api, 'asha@example.com'));
+  await page.route(`${apiUrl}/sales/*`, route => route.abort());
+  await openFirstSale(page);
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+
+  await captureScreen(page, 'sale/error');
+});
