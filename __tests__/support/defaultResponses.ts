@@ -57,6 +57,7 @@ export function buildDefaultResponses(): [Route, unknown][] {
     ],
     ['GET /wallet', buildWallet()],
     ['GET /watchlist/count', { count: 0 }],
+    ['GET /withdrawals/saved-account', { account: null }],
     ['POST /auth/sign-out', null],
     ['POST /notifications/*/read', null],
   ];

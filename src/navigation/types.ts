@@ -9,7 +9,7 @@ export type TabParamList = {
   Operator: undefined;
   Auctions: undefined;
   MyBids: undefined;
-  Wallet: { returnAuctionId?: string } | undefined;
+  Wallet: undefined;
   Profile: undefined;
 };
 
@@ -37,7 +37,7 @@ export type RootStackParamList = {
 
   Sale: { auctionId: string };
   AddFunds: { amount?: number; returnAuctionId?: string } | undefined;
-  Checkout: { topUpId: string; checkoutUrl: string; returnAuctionId?: string };
+  Checkout: { topUpId: string; checkoutUrl: string };
   Withdraw: undefined;
 
   ListingForm: { mode: 'new' } | { mode: 'edit' | 'relist'; auctionId: string };

@@ -15,6 +15,7 @@ const PERSISTED_SLICES: (keyof RootState)[] = [
   'listingDrafts',
   'offlineCache',
   'uploads',
+  'topUp',
 ];
 
 export function createPersistConfig(

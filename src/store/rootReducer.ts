@@ -11,6 +11,7 @@ import { offlineCacheSlice } from './offlineCacheSlice';
 import { serverClockSlice } from './serverClockSlice';
 import { toastsSlice } from './toastsSlice';
 import { uploadsSlice } from './uploadsSlice';
+import { topUpSlice } from './topUpSlice';
 
 export const rootReducer = combineSlices(
   api,
@@ -24,4 +25,5 @@ export const rootReducer = combineSlices(
   serverClockSlice,
   toastsSlice,
   uploadsSlice,
+  topUpSlice,
 );

@@ -1,12 +1,92 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { BackHeader } from '../../components/common/BackHeader';
+import { AmountInput } from '../../components/ui/AmountInput';
+import { BottomBar } from '../../components/ui/BottomBar';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { Chip } from '../../components/ui/Chip';
+import { ChipGroup } from '../../components/ui/ChipGroup';
 import { Screen } from '../../components/ui/Screen';
+import { ScrollContent } from '../../components/ui/ScrollContent';
+import { Text } from '../../components/ui/Text';
+import { TopUpErrorBanner } from '../../components/wallet/TopUpErrorBanner';
+import { TopUpPreview } from '../../components/wallet/TopUpPreview';
+import { useTopUpForm } from '../../components/wallet/useTopUpForm';
+import {
+  MAXIMUM_TOP_UP,
+  MINIMUM_TOP_UP,
+  TOP_UP_PRESETS,
+} from '../../config/topUps';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import type { RootScreenProps } from '../../navigation/types';
+import { spacing } from '../../theme/tokens';
+import { formatRupees, groupDigits } from '../../utils/formatNumber';
 
-export function AddFundsScreen(): ReactElement {
+export function AddFundsScreen({
+  route,
+}: RootScreenProps<'AddFunds'>): ReactElement {
+  const { t } = useTranslation('wallet');
+  const isOffline = useIsOffline();
+  const form = useTopUpForm(route.params);
+  const { amount } = form;
+
   return (
     <Screen>
-      <BackHeader />
+      <BackHeader title={t('addFunds.title')} />
+      <ScrollContent gap="lg">
+        <Card gap="lg" style={styles.amountCard}>
+          <AmountInput
+            variant="plain"
+            label={t('addFunds.amount')}
+            hint={t('addFunds.limits', {
+              minimum: formatRupees(MINIMUM_TOP_UP),
+              maximum: formatRupees(MAXIMUM_TOP_UP),
+            })}
+            value={form.amountText}
+            error={form.amountError}
+            onChangeText={form.setAmountText}
+          />
+          <ChipGroup label={t('addFunds.presets')}>
+            {TOP_UP_PRESETS.map(preset => (
+              <Chip
+                key={preset}
+                grow
+                label={formatRupees(preset)}
+                isSelected={preset === amount}
+                onPress={() => form.setAmountText(groupDigits(preset))}
+              />
+            ))}
+          </ChipGroup>
+        </Card>
+        <TopUpPreview amount={amount} />
+      </ScrollContent>
+      <BottomBar>
+        {isOffline ? (
+          <Text variant="small" tone="muted" align="center">
+            {t('addFunds.offline')}
+          </Text>
+        ) : (
+          <TopUpErrorBanner error={form.submitError} />
+        )}
+        <Button
+          label={
+            amount === null
+              ? t('addFunds.pay')
+              : t('addFunds.payAmount', { amount: formatRupees(amount) })
+          }
+          icon="lock-outline"
+          isLoading={form.isSubmitting}
+          disabled={isOffline}
+          onPress={form.submitForm}
+        />
+      </BottomBar>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  amountCard: { paddingVertical: spacing.xxl },
+});

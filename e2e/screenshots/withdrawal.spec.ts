@@ -1,0 +1,56 @@
+import { registerPartner } from '../support/accounts';
+import { captureScreen } from '../support/captureScreen';
+import { expect, test } from '../support/fixtures';
+import { failRequests } from '../support/network';
+import { openWithdraw, reviewWithdrawal } from '../support/wallet';
+
+test('Withdraw form', async ({ createPartner, openApp }) => {
+  const page = await openApp(await createPartner());
+  await openWithdraw(page);
+  await expect(page.getByText('₹50,000 available')).toBeVisible();
+  await captureScreen(page, 'withdrawal/form');
+
+  await page.getByRole('textbox', { name: 'IFSC' }).fill('HDFC1234');
+  await page.getByRole('button', { name: 'Review withdrawal' }).click();
+  await expect(page.getByText('Enter an amount')).toBeVisible();
+  await captureScreen(page, 'withdrawal/invalid');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByText('Leave without withdrawing?')).toBeVisible();
+  await captureScreen(page, 'withdrawal/leave');
+});
+
+test('Withdraw confirmation', async ({ createPartner, openApp }) => {
+  const page = await openApp(await createPartner());
+  await openWithdraw(page);
+  await reviewWithdrawal(page, 50_000);
+  await expect(page.getByText('Withdraw ₹50,000?')).toBeVisible();
+  await captureScreen(page, 'withdrawal/confirm');
+
+  await failRequests(page, '/withdrawals');
+  await page.getByRole('button', { name: 'Confirm withdrawal' }).click();
+  await expect(page.getByText('No answer yet')).toBeVisible();
+  await captureScreen(page, 'withdrawal/unknown-outcome');
+});
+
+test('Withdraw with no balance', async ({ createPartner, openApp }) => {
+  const page = await openApp(await createPartner({ balance: 0 }));
+  await openWithdraw(page);
+  await expect(page.getByText('Nothing to withdraw')).toBeVisible();
+
+  await captureScreen(page, 'withdrawal/no-balance');
+});
+
+test('Withdraw with an unconfirmed e-mail', async ({
+  api,
+  operator,
+  openApp,
+}) => {
+  const partner = await registerPartner(api);
+  await operator.api.post(`/partners/${partner.id}/verify`);
+  const page = await openApp(partner);
+  await openWithdraw(page);
+  await expect(page.getByText('Confirm your e-mail first')).toBeVisible();
+
+  await captureScreen(page, 'withdrawal/unconfirmed-email');
+});

@@ -1,0 +1,58 @@
+import type { FrameLocator, Locator, Page } from '@playwright/test';
+
+import type { BankAccount } from '../../src/services/generatedApi';
+
+export const BANK_ACCOUNT: BankAccount = {
+  accountHolder: 'Joshi Motors',
+  accountNumber: '50100012345678',
+  ifsc: 'HDFC0001234',
+};
+
+export async function openWallet(page: Page): Promise<void> {
+  await page.getByRole('tab', { name: 'Wallet' }).click();
+}
+
+export function getAvailableBalance(page: Page): Locator {
+  return page.getByRole('group', { name: /^Available/ });
+}
+
+export function getCheckoutPage(page: Page): FrameLocator {
+  return page.getByTitle('Payment page').contentFrame();
+}
+
+/** Goes from Wallet to the checkout of a new top-up. */
+export async function startTopUp(page: Page, amount: number): Promise<void> {
+  await page.getByRole('button', { name: 'Add Funds' }).click();
+  await page.getByRole('textbox', { name: 'Amount' }).fill(String(amount));
+  await page.getByRole('button', { name: /^Pay ₹/ }).click();
+}
+
+export async function finishCheckout(
+  page: Page,
+  choice: 'Confirm payment' | 'Fail payment' | 'Leave pending',
+): Promise<void> {
+  await getCheckoutPage(page).getByText(choice).click();
+}
+
+/** Fills in Withdraw and opens its confirmation. */
+export async function reviewWithdrawal(
+  page: Page,
+  amount: number,
+): Promise<void> {
+  await page
+    .getByRole('textbox', { name: 'Amount to withdraw' })
+    .fill(String(amount));
+  await page
+    .getByRole('textbox', { name: 'Account holder' })
+    .fill(BANK_ACCOUNT.accountHolder);
+  await page
+    .getByRole('textbox', { name: 'Account number' })
+    .fill(BANK_ACCOUNT.accountNumber);
+  await page.getByRole('textbox', { name: 'IFSC' }).fill(BANK_ACCOUNT.ifsc);
+  await page.getByRole('button', { name: 'Review withdrawal' }).click();
+}
+
+export async function openWithdraw(page: Page): Promise<void> {
+  await openWallet(page);
+  await page.getByRole('button', { name: 'Withdraw', exact: true }).click();
+}
