@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { Route } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -16,6 +17,17 @@ export function TabBar({
   const styles = useStyles();
   const insetStyle = { paddingBottom: Math.max(insets.bottom, spacing.sm) };
 
+  function handleTabPress({ key, name, params }: Route<string>): void {
+    const event = navigation.emit({
+      type: 'tabPress',
+      target: key,
+      canPreventDefault: true,
+    });
+    if (!event.defaultPrevented) {
+      navigation.navigate(name, params);
+    }
+  }
+
   return (
     <View role="tablist" style={[styles.bar, insetStyle]}>
       {state.routes.map((route, index) => {
@@ -27,7 +39,7 @@ export function TabBar({
             isSelected={index === state.index}
             badgeCount={Number(options?.tabBarBadge ?? 0)}
             labelWithBadge={options?.tabBarAccessibilityLabel}
-            onPress={() => navigation.navigate(route.name, route.params)}
+            onPress={() => handleTabPress(route)}
           />
         );
       })}
