@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing, type Tone } from '../../theme/tokens';
+import { useIsShortWindow } from '../../theme/useIsShortWindow';
 import { Button, type ButtonProps } from './Button';
 import { Column } from './Column';
 import type { IconName } from './Icon';
@@ -23,9 +24,20 @@ export function EmptyState({
   tone,
   action,
 }: EmptyStateProps): ReactElement {
+  const isShortWindow = useIsShortWindow();
+
   return (
-    <Column gap="lg" align="center" justify="center" style={styles.container}>
-      <IconCircle icon={icon} tone={tone} size="extraLarge" />
+    <Column
+      gap="lg"
+      align="center"
+      justify="center"
+      style={[styles.container, isShortWindow && styles.compact]}
+    >
+      <IconCircle
+        icon={icon}
+        tone={tone}
+        size={isShortWindow ? 'large' : 'extraLarge'}
+      />
       <Column gap="sm" style={styles.content}>
         <Text role="heading" variant="heading" align="center">
           {title}
@@ -45,5 +57,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xxxl,
     paddingHorizontal: spacing.lg,
   },
+  compact: { paddingVertical: spacing.md },
   content: { width: '100%', maxWidth: 296 },
 });

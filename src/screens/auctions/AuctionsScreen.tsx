@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { Keyboard, useWindowDimensions } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { AuctionList } from '../../components/auctions/AuctionList';
 import { AuctionsEmptyState } from '../../components/auctions/AuctionsEmptyState';
@@ -12,9 +12,7 @@ import { Screen } from '../../components/ui/Screen';
 import { usePollingOptions } from '../../hooks/usePollingOptions';
 import { api } from '../../services/api';
 import type { AuctionSummary } from '../../services/generatedApi';
-
-/** In a shorter window the header scrolls with the list, to leave room for the cards. */
-const FIXED_HEADER_MINIMUM_HEIGHT = 700;
+import { useIsShortWindow } from '../../theme/useIsShortWindow';
 
 export function AuctionsScreen(): ReactElement {
   const search = useAuctionSearch();
@@ -23,8 +21,8 @@ export function AuctionsScreen(): ReactElement {
     usePollingOptions(),
   );
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
-  const isHeaderFixed =
-    useWindowDimensions().height >= FIXED_HEADER_MINIMUM_HEIGHT;
+  // In a short window the header scrolls with the list, to leave room for the cards.
+  const isHeaderFixed = !useIsShortWindow();
   const listRef = useRef<FlashListRef<AuctionSummary>>(null);
   useScrollToTop(listRef);
 
