@@ -3,11 +3,12 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentPartner } from '../../hooks/useCurrentPartner';
-import type { AuctionSort, FuelType } from '../../services/generatedApi';
+import { FUEL_TYPES } from '../../services/fuelTypes';
+import type { AuctionSort } from '../../services/generatedApi';
 import { Column } from '../ui/Column';
 import { Divider } from '../ui/Divider';
 import { SwitchRow } from '../ui/SwitchRow';
-import { formatKilometreLimit } from './activeFilters';
+import { formatFuelType, formatKilometreLimit } from './activeFilters';
 import { MultipleChoiceChips, SingleChoiceChips } from './ChoiceChips';
 import type { FilterControl } from './filterSchema';
 
@@ -18,7 +19,6 @@ const SORT_ORDERS: AuctionSort[] = [
   'price_high',
   'kilometres_low',
 ];
-const FUEL_TYPES: FuelType[] = ['petrol', 'electric', 'cng', 'other'];
 const KILOMETRE_LIMITS = [null, 10_000, 20_000, 30_000, 50_000];
 
 interface FieldProps {
@@ -92,9 +92,9 @@ export function FuelField({ control }: FieldProps): ReactElement {
 
   return (
     <MultipleChoiceChips
-      title={t('filters.fuel.title')}
+      title={t('filters.fuel')}
       options={FUEL_TYPES}
-      getLabel={fuelType => t(`filters.fuel.${fuelType}`)}
+      getLabel={formatFuelType}
       value={field.value}
       onChange={field.onChange}
     />

@@ -1,4 +1,5 @@
 import { i18n } from '../../locales/i18n';
+import type { FuelType } from '../../services/generatedApi';
 import { formatKilometres, formatRupees } from '../../utils/formatNumber';
 import { DEFAULT_FILTERS, type AuctionFilters } from './auctionFilters';
 
@@ -21,7 +22,7 @@ export function getActiveFilters(filters: AuctionFilters): ActiveFilter[] {
       removal: { make: omitValue(make, value) },
     })),
     ...fuelType.map(value => ({
-      label: t(`fuel.${value}`),
+      label: formatFuelType(value),
       removal: { fuelType: omitValue(fuelType, value) },
     })),
     ...city.map(value => ({
@@ -40,6 +41,10 @@ export function getActiveFilters(filters: AuctionFilters): ActiveFilter[] {
     },
   ];
   return candidates.filter(candidate => candidate !== false);
+}
+
+export function formatFuelType(fuelType: FuelType): string {
+  return i18n.t(`listing:vehicle.fuelTypes.${fuelType}`);
 }
 
 export function formatKilometreLimit(limit: number | null): string {

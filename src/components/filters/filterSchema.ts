@@ -3,43 +3,27 @@ import { z } from 'zod';
 
 import { i18n } from '../../locales/i18n';
 import type { AuctionSort, FuelType } from '../../services/generatedApi';
-import { MAXIMUM_AMOUNT } from '../../utils/amountSchema';
+import { createAmountSchema } from '../../utils/amountSchema';
 import { formatRupees, groupDigits } from '../../utils/formatNumber';
-import { parseAmount } from '../../utils/parseNumber';
+import { normalizeDigits } from '../../utils/normalizeInput';
 import type { AuctionFilters } from './auctionFilters';
-
-const PRICE_LIMITS = { minimum: 0, maximum: MAXIMUM_AMOUNT };
-const YEAR_LIMITS = { minimum: 1900, maximum: 2100 };
 
 const t = i18n.getFixedT(null, 'auctions', 'filters');
 
-/** Parses the text of a range field. Empty text gives null, which means no bound. */
-function createBoundSchema(
-  { minimum, maximum }: { minimum: number; maximum: number },
-  message: string,
-) {
-  return z.string().transform((text, context) => {
-    const parsed = parseAmount(text);
-    if (parsed.status === 'empty') {
-      return null;
-    }
-    if (
-      parsed.status === 'valid' &&
-      parsed.value >= minimum &&
-      parsed.value <= maximum
-    ) {
-      return parsed.value;
-    }
-    context.addIssue({ code: 'custom', message });
-    return z.NEVER;
-  });
-}
-
-const priceSchema = createBoundSchema(
-  PRICE_LIMITS,
-  t('price.invalid', { maximum: formatRupees(PRICE_LIMITS.maximum) }),
+/** An empty range field means no bound. */
+const blankAsNullSchema = z
+  .string()
+  .transform(text => normalizeDigits(text).trim() || null);
+const priceSchema = blankAsNullSchema.pipe(
+  createAmountSchema({ minimum: 0 }).nullable(),
 );
-const yearSchema = createBoundSchema(YEAR_LIMITS, t('year.invalid'));
+const yearSchema = blankAsNullSchema.pipe(
+  z
+    .string()
+    .regex(/^(19|20)\d\d$/, t('year.invalid'))
+    .transform(Number)
+    .nullable(),
+);
 
 export const filterSchema = z
   .object({

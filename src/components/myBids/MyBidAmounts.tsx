@@ -79,6 +79,11 @@ function LabelledAmount({
 
 const styles = StyleSheet.create({
   // The large flexGrow keeps the adjacent button compact until it wraps to its own line.
-  amounts: { flexGrow: 100, flexDirection: 'row', gap: spacing.sm },
+  amounts: {
+    flexGrow: 100,
+    maxWidth: 236,
+    flexDirection: 'row',
+    gap: spacing.sm,
+  },
   amount: { flexGrow: 1 },
 });

@@ -51,13 +51,7 @@ export const auctions = {
     watched: { label: 'Watched only', chip: 'Watched' },
     make: 'Make',
     city: 'City',
-    fuel: {
-      title: 'Fuel',
-      petrol: 'Petrol',
-      electric: 'Electric',
-      cng: 'CNG',
-      other: 'Other fuel',
-    },
+    fuel: 'Fuel',
     kilometres: { title: 'Kilometres', upTo: 'Up to {{distance}}' },
     price: {
       minimumLabel: 'Price from',
@@ -65,7 +59,6 @@ export const auctions = {
       from: 'From {{minimum}}',
       upTo: 'Up to {{maximum}}',
       between: '{{minimum}} to {{maximum}}',
-      invalid: 'Enter whole rupees, up to {{maximum}}',
       reversed: 'Enter {{minimum}} or more',
     },
     year: {

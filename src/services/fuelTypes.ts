@@ -1,0 +1,3 @@
+import type { FuelType } from './generatedApi';
+
+export const FUEL_TYPES: FuelType[] = ['petrol', 'electric', 'cng', 'other'];
