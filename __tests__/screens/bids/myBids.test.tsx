@@ -1,0 +1,193 @@
+import { act, screen } from '@testing-library/react-native';
+
+import type {
+  AuctionSummary,
+  MyBidsSection,
+} from '../../../src/services/generatedApi';
+import { buildAuction } from '../../support/factories/auctions';
+import { buildPage } from '../../support/factories/pages';
+import { FakeApi } from '../../support/FakeApi';
+import { getCurrentRoute, renderApp } from '../../support/renderApp';
+import { advanceTime, flushUpdates, getTestTime } from '../../support/timers';
+import {
+  pressButton,
+  pressRadio,
+  pressTab,
+  pullToRefresh,
+} from '../../support/userActions';
+
+type Sections = Partial<Record<MyBidsSection, AuctionSummary[]>>;
+
+const leading = buildAuction({
+  myBidStatus: 'leading',
+  myTopBid: 50_000,
+  highestBid: 50_000,
+});
+const outbid = buildAuction({
+  ...leading,
+  myBidStatus: 'outbid',
+  highestBid: 51_000,
+});
+const won = buildAuction({
+  ...leading,
+  status: 'closed',
+  closedAt: getTestTime(-60),
+  myBidStatus: 'won',
+});
+const lost = buildAuction({ ...won, myBidStatus: 'lost', highestBid: 51_000 });
+
+function setSections(fakeApi: FakeApi, sections: Sections) {
+  fakeApi.setResponse('GET /bids/mine', ({ params }) =>
+    buildPage(sections[params.status as MyBidsSection]),
+  );
+  fakeApi.setResponse('GET /bids/mine/counts', {
+    leading: sections.leading?.length ?? 0,
+    outbid: sections.outbid?.length ?? 0,
+    won: sections.won?.length ?? 0,
+    lost: sections.lost?.length ?? 0,
+  });
+}
+
+async function renderMyBids(sections: Sections) {
+  const fakeApi = new FakeApi();
+  setSections(fakeApi, sections);
+  const context = await renderApp({ fakeApi });
+  await pressTab(/My Bids/);
+  return context;
+}
+
+function getSelectedSection() {
+  return screen.getByRole('radio', { checked: true });
+}
+
+describe('sections', () => {
+  it('shows no sections before the first bid', async () => {
+    await renderMyBids({});
+
+    expect(screen.getByText("You haven't bid yet")).toBeOnTheScreen();
+    expect(screen.queryByRole('radio')).not.toBeOnTheScreen();
+  });
+
+  it('offers Retry when the counts fail to load', async () => {
+    const fakeApi = new FakeApi();
+    fakeApi.setTimeoutError('GET /bids/mine/counts');
+    await renderApp({ fakeApi });
+
+    await pressTab(/My Bids/);
+
+    expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Outbid 1', { leading: [leading], outbid: [outbid] }],
+    ['Leading 1', { leading: [leading], won: [won] }],
+    ['Won 1', { won: [won], lost: [lost] }],
+    ['Lost 1', { lost: [lost] }],
+  ])(
+    'opens on "%s" when no section is more urgent',
+    async (expected, sections) => {
+      await renderMyBids(sections);
+
+      expect(getSelectedSection()).toHaveAccessibleName(expected);
+    },
+  );
+
+  it('explains an empty section', async () => {
+    await renderMyBids({ leading: [leading] });
+
+    await pressRadio('Won 0');
+
+    expect(screen.getByText('No wins yet')).toBeOnTheScreen();
+  });
+
+  it('keeps the selected section when a pull changes the counts', async () => {
+    const { fakeApi } = await renderMyBids({ leading: [leading] });
+    setSections(fakeApi, { outbid: [outbid] });
+
+    await pullToRefresh();
+
+    expect(getSelectedSection()).toHaveAccessibleName('Leading 0');
+  });
+
+  it('returns to Outbid on arrival from another tab', async () => {
+    await renderMyBids({ outbid: [outbid], won: [won] });
+    await pressRadio('Won 1');
+    await pressTab('Auctions');
+
+    await pressTab(/My Bids/);
+
+    expect(getSelectedSection()).toHaveAccessibleName('Outbid 1');
+  });
+
+  it('updates the counts when a countdown ends', async () => {
+    const { fakeApi } = await renderMyBids({
+      leading: [{ ...leading, endAt: getTestTime(5) }],
+    });
+    setSections(fakeApi, { won: [won] });
+
+    await advanceTime(6_000);
+
+    expect(screen.getByText('Won 1')).toBeOnTheScreen();
+  });
+});
+
+describe('rows', () => {
+  it("shows the partner's top bid and the highest bid", async () => {
+    await renderMyBids({ outbid: [outbid] });
+
+    expect(screen.getByText('₹50,000')).toBeOnTheScreen();
+    expect(screen.getByText('₹51,000')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [/Classic 350/, 'AuctionDetail', undefined, { won: [won] }],
+    ['View purchase', 'Sale', undefined, { won: [won] }],
+    ['Bid again', 'AuctionDetail', 'single', { outbid: [outbid] }],
+    ['Auto-bid', 'AuctionDetail', 'proxy', { leading: [leading] }],
+    [
+      /^Change/,
+      'AuctionDetail',
+      'proxy',
+      { leading: [{ ...leading, myMaximumAmount: 60_000 }] },
+    ],
+  ])('leads from %s to %s', async (buttonName, name, bidMode, sections) => {
+    await renderMyBids(sections);
+
+    await pressButton(buttonName);
+
+    expect(getCurrentRoute()).toEqual({
+      name,
+      params: { auctionId: 'auction-1', bidMode },
+    });
+  });
+
+  it("shows the maximum of the partner's proxy bid", async () => {
+    await renderMyBids({ leading: [{ ...leading, myMaximumAmount: 60_000 }] });
+
+    expect(screen.getByText(/₹60,000/)).toBeOnTheScreen();
+  });
+
+  it('marks a cancelled auction under Lost with its reason', async () => {
+    const cancelled = buildAuction({
+      ...lost,
+      status: 'cancelled',
+      myBidStatus: 'void',
+      cancellationReason: 'Seller withdrew',
+    });
+
+    await renderMyBids({ lost: [cancelled] });
+
+    expect(screen.getByText('Cancelled')).toBeOnTheScreen();
+    expect(screen.getByText(/Reason: Seller withdrew/)).toBeOnTheScreen();
+  });
+
+  it('disables "Bid again" while offline', async () => {
+    const { device, fakeApi } = await renderMyBids({ outbid: [outbid] });
+
+    fakeApi.isReachable = false;
+    act(() => device.connectivity.setConnected(false));
+    await flushUpdates();
+
+    expect(screen.getByRole('button', { name: 'Bid again' })).toBeDisabled();
+  });
+});
