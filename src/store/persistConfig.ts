@@ -12,6 +12,7 @@ const WRITE_INTERVAL_MS = 5_000;
 const PERSISTED_SLICES: (keyof RootState)[] = [
   'account',
   'appearance',
+  'confirmationCode',
   'listingDrafts',
   'offlineCache',
   'uploads',

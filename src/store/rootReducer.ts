@@ -5,6 +5,7 @@ import { accountSlice } from './accountSlice';
 import { appearanceSlice } from './appearanceSlice';
 import { appStateSlice } from './appStateSlice';
 import { authSlice } from './authSlice';
+import { confirmationCodeSlice } from './confirmationCodeSlice';
 import { connectivitySlice } from './connectivitySlice';
 import { listingDraftsSlice } from './listingDraftsSlice';
 import { offlineCacheSlice } from './offlineCacheSlice';
@@ -19,6 +20,7 @@ export const rootReducer = combineSlices(
   appearanceSlice,
   appStateSlice,
   authSlice,
+  confirmationCodeSlice,
   connectivitySlice,
   listingDraftsSlice,
   offlineCacheSlice,

@@ -39,6 +39,12 @@ export const common = {
     savedData: 'Last updated {{time}}.',
   },
   callFailed: 'The call to {{phone}} was not started',
+  unsavedChanges: {
+    title: 'Discard what you typed?',
+    message: 'It has not been submitted yet.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
   crash: {
     title: 'Something went wrong',
     message: 'Your bids and your wallet are safe. Restart the app to carry on.',

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FormHeading } from '../../components/auth/FormHeading';
 import { SignInForm } from '../../components/auth/SignInForm';
 import { BackHeader } from '../../components/common/BackHeader';
 import { Banner } from '../../components/ui/Banner';
-import { Column } from '../../components/ui/Column';
 import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollContent } from '../../components/ui/ScrollContent';
@@ -24,14 +24,10 @@ export function SignInScreen({
     <Screen>
       <BackHeader />
       <ScrollContent gap="xxl">
-        <Column gap="sm">
-          <Text role="heading" variant="title">
-            {t('signInForm.title')}
-          </Text>
-          <Text variant="bodyLarge" tone="muted">
-            {t('signInForm.description')}
-          </Text>
-        </Column>
+        <FormHeading
+          title={t('signInForm.title')}
+          description={t('signInForm.description')}
+        />
         {signOutMessage !== null && (
           <Banner
             tone="caution"

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import welcomePicture from '../../../assets/images/welcome.jpg';
 import { BrandLogo } from '../../components/auth/BrandLogo';
+import { FooterActions } from '../../components/auth/FooterActions';
 import { Button } from '../../components/ui/Button';
 import { Column } from '../../components/ui/Column';
 import { IconRow } from '../../components/ui/IconRow';
@@ -13,6 +13,7 @@ import { ScrollContent } from '../../components/ui/ScrollContent';
 import { Text } from '../../components/ui/Text';
 import type { RootScreenProps } from '../../navigation/types';
 import { radii, spacing } from '../../theme/tokens';
+import { useIsShortWindow } from '../../theme/useIsShortWindow';
 
 const BENEFITS = [
   { name: 'verified', icon: 'check-decagram-outline' },
@@ -24,25 +25,29 @@ export function WelcomeScreen({
   navigation,
 }: RootScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation('auth');
-  const insets = useSafeAreaInsets();
-  const insetStyle = { paddingBottom: insets.bottom + spacing.lg };
+  const isShortWindow = useIsShortWindow();
 
   return (
     <Screen>
       <ScrollContent
-        gap="xl"
+        gap={isShortWindow ? 'md' : 'xl'}
         gutter="xxl"
         contentContainerStyle={styles.content}
       >
         <BrandLogo />
-        <View style={styles.pictureFrame}>
+        <View
+          style={[
+            styles.pictureFrame,
+            isShortWindow && styles.shortPictureFrame,
+          ]}
+        >
           <Image
             source={welcomePicture}
             aria-label={t('welcome.pictureLabel')}
             style={styles.picture}
           />
         </View>
-        <Text role="heading" variant="display">
+        <Text role="heading" variant={isShortWindow ? 'title' : 'display'}>
           {t('welcome.title')}
         </Text>
         <Column gap="md">
@@ -57,7 +62,7 @@ export function WelcomeScreen({
           ))}
         </Column>
       </ScrollContent>
-      <Column gap="md" style={[styles.actions, insetStyle]}>
+      <FooterActions>
         <Button
           label={t('signIn')}
           onPress={() => navigation.navigate('SignIn')}
@@ -67,7 +72,7 @@ export function WelcomeScreen({
           variant="secondary"
           onPress={() => navigation.navigate('Register')}
         />
-      </Column>
+      </FooterActions>
     </Screen>
   );
 }
@@ -79,6 +84,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.sheet,
     overflow: 'hidden',
   },
+  shortPictureFrame: { aspectRatio: 2, borderRadius: radii.card },
   picture: { width: '100%', height: '100%' },
-  actions: { paddingTop: spacing.md, paddingHorizontal: spacing.xxl },
 });
