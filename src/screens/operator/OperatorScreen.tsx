@@ -1,15 +1,67 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { MyListings } from '../../components/listings/MyListings';
+import { PartnerQueue } from '../../components/partners/PartnerQueue';
+import { countRequests } from '../../components/requests/requestKinds';
+import { RequestQueues } from '../../components/requests/RequestQueues';
+import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { TabHeader } from '../../components/ui/TabHeader';
+import type { TabScreenProps } from '../../navigation/types';
+import { api } from '../../services/api';
+import { sizes, spacing } from '../../theme/tokens';
 
-export function OperatorScreen(): ReactElement {
-  const { t } = useTranslation();
+const SEGMENTS = ['partners', 'listings', 'requests'] as const;
+
+type Segment = (typeof SEGMENTS)[number];
+
+export function OperatorScreen({
+  navigation,
+}: TabScreenProps<'Operator'>): ReactElement {
+  const { t } = useTranslation('operator');
+  const [segment, setSegment] = useState<Segment>('partners');
+  const { data: counts } = api.useGetQueueCountsQuery();
+  const badgeCounts: Partial<Record<Segment, number>> = {
+    partners: counts?.partners,
+    requests: counts && countRequests(counts),
+  };
 
   return (
     <Screen>
-      <TabHeader title={t('tabs.Operator')} />
+      <TabHeader
+        title={t('title')}
+        trailing={
+          <Button
+            label={t('newListing')}
+            icon="plus"
+            size="compact"
+            onPress={() => navigation.navigate('ListingForm', { mode: 'new' })}
+          />
+        }
+      />
+      <View style={styles.segments}>
+        <SegmentedControl
+          options={SEGMENTS.map(value => ({
+            value,
+            label: t(`segments.${value}`),
+            badgeCount: badgeCounts[value],
+          }))}
+          value={segment}
+          onChange={setSegment}
+        />
+      </View>
+      {segment === 'partners' && (
+        <PartnerQueue pendingCount={counts?.partners} />
+      )}
+      {segment === 'listings' && <MyListings />}
+      {segment === 'requests' && <RequestQueues counts={counts} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  segments: { paddingBottom: spacing.md, paddingHorizontal: sizes.gutter },
+});

@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+
+import { useServerTimeSelector } from '../../hooks/useServerTime';
+import { formatAge } from '../../utils/formatDuration';
+import { Badge } from '../ui/Badge';
+
+interface AgeBadgeProps {
+  queuedAt: string;
+}
+
+export function AgeBadge({ queuedAt }: AgeBadgeProps): ReactElement {
+  const age = useServerTimeSelector(nowMs => formatAge(queuedAt, nowMs));
+
+  return <Badge label={age} tone="caution" icon="clock-outline" />;
+}

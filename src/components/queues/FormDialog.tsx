@@ -1,0 +1,78 @@
+import type { ReactElement, ReactNode } from 'react';
+import {
+  FormProvider,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { useAppDispatch } from '../../hooks/useStore';
+import { getErrorMessage, getResponseError } from '../../services/apiError';
+import { toastShown } from '../../store/toastsSlice';
+import { Banner } from '../ui/Banner';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
+import type { IconName } from '../ui/Icon';
+import type { DialogControlProps } from './useQueueDialog';
+
+export interface DialogTextProps {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  /** The title of the toast that follows a successful request. */
+  successTitle: string;
+}
+
+interface FormDialogProps<Values extends FieldValues, Output>
+  extends DialogControlProps, DialogTextProps {
+  form: UseFormReturn<Values, unknown, Output>;
+  /** Must reject when the request fails. */
+  sendValues: (values: Output) => Promise<unknown>;
+  icon?: IconName;
+  isDestructive?: boolean;
+  children?: ReactNode;
+}
+
+/** Validates and sends form, and stays open with the input after an error. */
+export function FormDialog<Values extends FieldValues, Output>({
+  form,
+  sendValues,
+  successTitle,
+  onClose,
+  children,
+  ...dialogProps
+}: FormDialogProps<Values, Output>): ReactElement {
+  const { t } = useTranslation(['operator', 'common']);
+  const dispatch = useAppDispatch();
+  const { submitForm, isSubmitting, submitError } = useFormSubmission(
+    form,
+    async values => {
+      await sendValues(values);
+      dispatch(toastShown({ tone: 'positive', title: successTitle }));
+      onClose();
+      form.reset();
+    },
+  );
+  const isConflict = getResponseError(submitError)?.code === 'conflict';
+
+  return (
+    <ConfirmDialog
+      {...dialogProps}
+      cancelLabel={t(
+        isConflict ? 'common:actions.close' : 'common:actions.cancel',
+      )}
+      isLoading={isSubmitting}
+      onConfirm={submitForm}
+      onCancel={onClose}
+    >
+      <FormProvider {...form}>{children}</FormProvider>
+      {submitError !== undefined && (
+        <Banner
+          tone="negative"
+          title={isConflict ? t('conflict') : undefined}
+          message={getErrorMessage(submitError)}
+        />
+      )}
+    </ConfirmDialog>
+  );
+}
