@@ -36,6 +36,8 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
         # The built-in documentation pages load scripts from a CDN.
         docs_url=None,
         redoc_url=None,
+        # Spans would record signed URLs.
+        telemetry={"tracing": False, "metrics": False, "logs": False, "auto_configure": False},
     )
     app.state.context = context
     app.state.scheduler = scheduler

@@ -5,21 +5,16 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
 
 from motoboli.auctions.models import IS_OPEN, Auction
 from motoboli.core.errors import NotFoundError
-from motoboli.vehicles.models import Vehicle
 
 LOCK_AUCTIONS = (
     select(Auction)
     .with_for_update(key_share=True, of=Auction)
     .execution_options(populate_existing=True)
 )
-WITH_VEHICLE_NAME = joinedload(Auction.vehicle, innerjoin=True).load_only(
-    Vehicle.make, Vehicle.model
-)
-LOCK_AUCTION = LOCK_AUCTIONS.options(WITH_VEHICLE_NAME).where(Auction.id == bindparam("auction_id"))
+LOCK_AUCTION = LOCK_AUCTIONS.where(Auction.id == bindparam("auction_id"))
 
 
 async def lock_auction(session: AsyncSession, auction_id: UUID) -> Auction:
@@ -39,8 +34,7 @@ async def lock_next_auction(
 ) -> Auction | None:
     """Lock one auction that satisfies condition and that no other transaction has locked."""
     statement = (
-        LOCK_AUCTIONS.options(WITH_VEHICLE_NAME)
-        .where(condition, Auction.id.not_in(excluded_ids))
+        LOCK_AUCTIONS.where(condition, Auction.id.not_in(excluded_ids))
         .order_by(Auction.end_at)
         .limit(1)
         .with_for_update(key_share=True, of=Auction, skip_locked=True)

@@ -1,15 +1,15 @@
-from datetime import datetime, timedelta
+from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Identity, Index, text
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy import CheckConstraint, ForeignKey, Identity, Index, select, text
+from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
+from motoboli.auctions import limits
 from motoboli.core.models import Base
 from motoboli.core.queries import has_status
 from motoboli.vehicles.models import Vehicle
 
-MAXIMUM_EXTENSION = timedelta(minutes=30)
 IS_OPEN_SQL = text("status IN ('scheduled', 'live')")
 
 
@@ -62,24 +62,21 @@ class Auction(Base):
     created_by: Mapped[UUID] = mapped_column(ForeignKey("partners.id"))
 
     vehicle: Mapped[Vehicle] = relationship(lazy="raise")
+    vehicle_name: Mapped[str] = column_property(
+        select(Vehicle.make + " " + Vehicle.model)
+        .where(Vehicle.id == vehicle_id)
+        .correlate_except(Vehicle)
+        .scalar_subquery(),
+        expire_on_flush=False,
+    )
 
     @property
     def minimum_bid(self) -> int:
-        if self.highest_bid is None:
-            return self.base_price
-        return self.highest_bid + self.min_increment
-
-    @property
-    def latest_end_at(self) -> datetime:
-        return self.original_end_at + MAXIMUM_EXTENSION
+        return limits.calculate_minimum_bid(self.base_price, self.highest_bid, self.min_increment)
 
     @property
     def is_end_final(self) -> bool:
-        return self.end_at >= self.latest_end_at
-
-    @property
-    def vehicle_name(self) -> str:
-        return f"{self.vehicle.make} {self.vehicle.model}"
+        return limits.is_end_final(self.end_at, self.original_end_at)
 
 
 IS_SCHEDULED = has_status(Auction.status, AuctionStatus.SCHEDULED)

@@ -2,19 +2,21 @@
 
 from uuid import UUID
 
-from sqlalchemy import SQLColumnExpression, Uuid, bindparam, exists, func, select
+from sqlalchemy import SQLColumnExpression, Uuid, bindparam, exists, func, literal_column, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import contains_eager, joinedload
+from sqlalchemy.orm import DictBundle
 
-from motoboli.auctions.models import IS_OPEN, Auction
+from motoboli.auctions.models import IS_OPEN, Auction, AuctionStatus
 from motoboli.auctions.schemas import AuctionListQuery, FilterOptions
 from motoboli.auctions.search import build_filter_conditions, get_sort_order
 from motoboli.bids.models import Bid
 from motoboli.core.errors import NotFoundError
 from motoboli.core.pagination import RowPage, fetch_page
 from motoboli.core.queries import has_status
+from motoboli.core.schemas import Fields
 from motoboli.media.models import Media, MediaKind
 from motoboli.vehicles.models import Vehicle
+from motoboli.vehicles.schemas import VehicleSummary
 from motoboli.watchlist.models import WatchlistEntry
 
 MAXIMUM_FILTER_OPTION_COUNT = 40
@@ -38,27 +40,46 @@ COVER_THUMBNAIL_NAME = (
     .scalar_subquery()
 )
 MEDIA_COUNT = select(func.count()).where(Media.vehicle_id == Auction.vehicle_id).scalar_subquery()
-
-SELECT_SUMMARIES = (
-    select(Auction, MY_TOP_BID, IS_WATCHED, COVER_THUMBNAIL_NAME, MEDIA_COUNT)
-    .join(Auction.vehicle)
-    .options(contains_eager(Auction.vehicle).defer(Vehicle.inspection, raiseload=True))
+MEDIA_ITEMS = (
+    select(func.json_agg(literal_column(Media.__tablename__)).aggregate_order_by(Media.order))
+    .where(Media.vehicle_id == Auction.vehicle_id)
+    .scalar_subquery()
 )
+
+# These are the most frequent reads, so they load dictionaries instead of ORM objects.
+AUCTION_FIELDS = DictBundle[Fields](
+    "auction",
+    *Auction.__table__.columns,
+    MY_TOP_BID.label("my_top_bid"),
+    IS_WATCHED.label("is_watched"),
+)
+VEHICLE_SUMMARY_FIELDS = DictBundle[Fields](
+    "vehicle",
+    *(column for column in Vehicle.__table__.columns if column.name in VehicleSummary.model_fields),
+    COVER_THUMBNAIL_NAME.label("thumbnail_name"),
+    MEDIA_COUNT.label("media_count"),
+)
+VEHICLE_FIELDS = DictBundle[Fields]("vehicle", *Vehicle.__table__.columns)
+
+SELECT_SUMMARIES = select(AUCTION_FIELDS, VEHICLE_SUMMARY_FIELDS).join_from(Auction, Vehicle)
+SELECT_SUMMARIES_BY_STATUS = {
+    status: SELECT_SUMMARIES.where(has_status(Auction.status, status)) for status in AuctionStatus
+}
 SELECT_DETAIL = (
-    select(Auction, MY_TOP_BID, IS_WATCHED)
-    .options(joinedload(Auction.vehicle, innerjoin=True).joinedload(Vehicle.media))
+    select(AUCTION_FIELDS, VEHICLE_FIELDS, MEDIA_ITEMS)
+    .join_from(Auction, Vehicle)
     .where(Auction.id == bindparam("auction_id"))
 )
 
-SummaryRows = RowPage[Auction, int, bool, str, int]
+SummaryRows = RowPage[Fields, Fields]
 
 
 async def list_auctions(
     session: AsyncSession, viewer_id: UUID, query: AuctionListQuery
 ) -> SummaryRows:
-    statement = SELECT_SUMMARIES.where(
-        has_status(Auction.status, query.status), *build_filter_conditions(query)
-    )
+    statement = SELECT_SUMMARIES_BY_STATUS[query.status]
+    for condition in build_filter_conditions(query):
+        statement = statement.where(condition)
     if query.watched:
         statement = statement.where(IS_WATCHED)
     order = get_sort_order(query)
@@ -74,11 +95,12 @@ async def get_auction(session: AsyncSession, auction_id: UUID) -> Auction:
 
 async def get_detail_row(
     session: AsyncSession, viewer_id: UUID, auction_id: UUID
-) -> tuple[Auction, int | None, bool]:
+) -> tuple[Fields, Fields, list[Fields] | None]:
+    """Return the fields of the auction, of its vehicle and of each media item, if any."""
     result = await session.execute(
         SELECT_DETAIL, {"auction_id": auction_id, "viewer_id": viewer_id}
     )
-    row = result.unique().one_or_none()
+    row = result.one_or_none()
     if row is None:
         raise NotFoundError("auction")
     return row

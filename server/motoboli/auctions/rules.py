@@ -1,5 +1,6 @@
 from datetime import datetime, timedelta
 
+from motoboli.auctions.limits import MAXIMUM_EXTENSION
 from motoboli.auctions.models import Auction, AuctionStatus
 
 EXTENSION_WINDOW = timedelta(seconds=120)
@@ -16,4 +17,5 @@ def has_ended(auction: Auction, now: datetime) -> bool:
 
 
 def calculate_extended_end(auction: Auction, placed_at: datetime) -> datetime:
-    return max(auction.end_at, min(placed_at + EXTENSION_WINDOW, auction.latest_end_at))
+    latest_end_at = auction.original_end_at + MAXIMUM_EXTENSION
+    return max(auction.end_at, min(placed_at + EXTENSION_WINDOW, latest_end_at))

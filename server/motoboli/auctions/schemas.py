@@ -80,7 +80,9 @@ class AuctionState(ApiModel):
     version: int
 
 
-class AuctionPublicFields(AuctionState):
+class AuctionSummary(AuctionState):
+    """highestBidderId and winnerId are null unless the viewer is that partner or an operator."""
+
     lot_number: int
     vehicle_id: UUID
     base_price: int
@@ -88,11 +90,6 @@ class AuctionPublicFields(AuctionState):
     min_increment: int
     closed_at: datetime | None
     cancellation_reason: str | None
-
-
-class AuctionSummary(AuctionPublicFields):
-    """highestBidderId and winnerId are null unless the viewer is that partner or an operator."""
-
     highest_bidder_id: UUID | None
     winner_id: UUID | None
     my_bid_status: BidStatus | None

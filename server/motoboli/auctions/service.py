@@ -29,7 +29,7 @@ FINALIZE_BIDS = UPDATE_BIDS.values(
 
 async def open_auction(session: AsyncSession, auction: Auction, now: datetime) -> None:
     auction.status = AuctionStatus.LIVE
-    await publish_new_version(session, auction, AuctionChange.OPENED)
+    publish_new_version(session, auction, AuctionChange.OPENED)
     watcher_ids = await list_watcher_ids(session, auction.id)
     await notify_partners(session, watcher_ids, messages.build_opened_notification(auction), now)
 
@@ -50,7 +50,7 @@ async def close_auction(session: AsyncSession, auction: Auction, now: datetime) 
         await notify_partners(session, loser_ids, notification, now)
     auction.winner_id = winner_id
     _mark_finished(auction, AuctionStatus.CLOSED, auction.end_at)
-    await publish_new_version(session, auction, AuctionChange.CLOSED)
+    publish_new_version(session, auction, AuctionChange.CLOSED)
 
 
 async def cancel_auction(
@@ -63,18 +63,16 @@ async def cancel_auction(
     auction.highest_bid = None
     auction.highest_bidder_id = None
     _mark_finished(auction, AuctionStatus.CANCELLED, now)
-    await publish_new_version(session, auction, AuctionChange.CANCELLED)
+    publish_new_version(session, auction, AuctionChange.CANCELLED)
 
     bidder_ids = await session.scalars(VOID_BIDS, {"target_auction_id": auction.id})
     partner_ids = list({*bidder_ids, *await list_watcher_ids(session, auction.id)})
     await notify_partners(session, partner_ids, messages.build_cancelled_notification(auction), now)
 
 
-async def publish_new_version(
-    session: AsyncSession, auction: Auction, change: AuctionChange
-) -> None:
+def publish_new_version(session: AsyncSession, auction: Auction, change: AuctionChange) -> None:
     auction.version += 1
-    await publish_auction_change(session, auction, change)
+    publish_auction_change(session, auction, change)
 
 
 def _mark_finished(auction: Auction, status: AuctionStatus, closed_at: datetime) -> None:

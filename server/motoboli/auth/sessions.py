@@ -77,12 +77,12 @@ async def authenticate_token(
 
 async def revoke_session(session: AsyncSession, auth_session: AuthSession) -> None:
     await session.execute(delete(AuthSession).filter_by(id=auth_session.id))
-    await publish_access_change(session, auth_session.partner_id)
+    publish_access_change(session, auth_session.partner_id)
 
 
 async def revoke_sessions(session: AsyncSession, partner_id: UUID) -> None:
     await session.execute(delete(AuthSession).filter_by(partner_id=partner_id))
-    await publish_access_change(session, partner_id)
+    publish_access_change(session, partner_id)
 
 
 async def delete_expired_sessions(session: AsyncSession, now: datetime) -> None:

@@ -9,6 +9,7 @@ from motoboli.auctions.schemas import AuctionSummary
 from motoboli.auth.dependencies import ActivePartner, VerifiedAccount, VerifiedPartner
 from motoboli.bids import proxy_bids, queries, service
 from motoboli.bids.models import Bid
+from motoboli.bids.precheck import reject_bid_below_minimum
 from motoboli.bids.schemas import (
     BidHistoryItem,
     BidRequest,
@@ -32,11 +33,19 @@ async def place_bid(
     responses: AuctionResponses,
     context: Context,
 ) -> BidResult:
-    """Errors, in order: not_verified, closed, already_leading, outbid or too_low, and
-    insufficient_balance."""
+    """The first error that applies is returned.
+
+    Order: not_verified, closed, already_leading, outbid or too_low, insufficient_balance.
+    """
     queue = context.bid_queues.get_semaphore(auction_id)
-    async with queue, context.database.begin_transaction() as session:
-        bid = await service.place_bid(session, partner.id, auction_id, body, context.clock)
+    is_contended = queue.locked()
+    async with queue:
+        if is_contended:
+            async with context.database.open_read_session() as session:
+                now = context.clock.now()
+                await reject_bid_below_minimum(session, partner.id, auction_id, body, now)
+        async with context.database.begin_transaction() as session:
+            bid = await service.place_bid(session, partner.id, auction_id, body, context.clock)
     return BidResult(bid=bid, auction=await responses.load_detail(auction_id))
 
 

@@ -22,6 +22,7 @@ from motoboli.realtime.schemas import AuctionChange
 from motoboli.wallets.models import Wallet
 from motoboli.wallets.service import lock_wallets, set_leader_deposit
 
+BID_ROUTE = "/auctions/{auction_id}/bids"
 DEMOTE_LEADING_BID = (
     update(Bid)
     .where(Bid.auction_id == bindparam("target_auction_id"))
@@ -34,7 +35,7 @@ DEMOTE_LEADING_BID = (
 async def place_bid(
     session: AsyncSession, partner_id: UUID, auction_id: UUID, request: BidRequest, clock: Clock
 ) -> Bid:
-    route = f"/auctions/{auction_id}/bids"
+    route = BID_ROUTE.format(auction_id=auction_id)
     claim = await claim_idempotency_key(session, partner_id, route, request, clock.now())
     if claim.is_repeat:
         return await session.get_one(Bid, claim.resource_id)
@@ -78,7 +79,7 @@ async def apply_offer(
     auction.highest_bid = price
     auction.end_at = calculate_extended_end(auction, now)
 
-    await publish_new_version(session, auction, AuctionChange.BID)
+    publish_new_version(session, auction, AuctionChange.BID)
     if leader_id is not None and resolution.does_offer_lead:
         await notify_partners(session, [leader_id], build_outbid_notification(auction, price), now)
     return bid

@@ -26,3 +26,6 @@ class Base(DeclarativeBase):
             StrEnum: Enum(StrEnum, native_enum=False, length=32, values_callable=_list_enum_values),
         },
     )
+
+    def read_columns(self) -> dict[str, object]:
+        return {column.name: getattr(self, column.name) for column in self.__table__.columns}

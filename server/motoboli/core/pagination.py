@@ -4,6 +4,7 @@ from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Callable, Mapping
 from dataclasses import dataclass
 from datetime import UTC, datetime
+from functools import lru_cache
 from typing import Annotated, Any, Generic, TypeVar, TypeVarTuple, cast
 from uuid import UUID
 
@@ -17,6 +18,7 @@ from motoboli.core.schemas import ApiModel
 
 Item = TypeVar("Item")
 Columns = TypeVarTuple("Columns")
+AnySelect = Select[*tuple[Any, ...]]
 
 CursorTime = Annotated[
     AwareDatetime, Field(gt=datetime(2000, 1, 1, tzinfo=UTC), lt=datetime(3000, 1, 1, tzinfo=UTC))
@@ -83,10 +85,10 @@ async def fetch_page(
     query: PageQuery,
     parameters: Mapping[str, object] | None = None,
 ) -> RowPage[*Columns]:
+    paged_statement = _add_order_and_limit(statement, order, query.limit + 1)
     if query.cursor:
-        statement = statement.where(order.build_cursor_condition(query.cursor))
-    paged_statement = statement.add_columns(*order.columns).order_by(*order.clauses)
-    rows = (await session.execute(paged_statement.limit(query.limit + 1), parameters)).all()
+        paged_statement = paged_statement.where(order.build_cursor_condition(query.cursor))
+    rows = (await session.execute(paged_statement, parameters)).all()
 
     sort_start_index = -len(order.columns)
     page_rows = rows[: query.limit]
@@ -96,3 +98,9 @@ async def fetch_page(
     return RowPage(
         [cast(tuple[*Columns], row[:sort_start_index]) for row in page_rows], next_cursor
     )
+
+
+@lru_cache(maxsize=256)
+def _add_order_and_limit(statement: AnySelect, order: SortOrder, limit: int) -> AnySelect:
+    """Reusing a statement object saves SQLAlchemy from traversing it again for its cache key."""
+    return statement.add_columns(*order.columns).order_by(*order.clauses).limit(limit)

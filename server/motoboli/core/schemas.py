@@ -5,6 +5,9 @@ from pydantic.alias_generators import to_camel
 
 from motoboli.core.fields import LongText
 
+# Values by snake_case field name, from which a response model is built.
+Fields = dict[str, Any]
+
 
 class ApiModel(BaseModel):
     """A request or response body: snake_case in Python and camelCase in JSON."""
@@ -17,7 +20,7 @@ class ApiModel(BaseModel):
     )
 
     @classmethod
-    def read_fields(cls, source: object) -> dict[str, Any]:
+    def read_fields(cls, source: object) -> Fields:
         """Read this model's fields from source, as keyword arguments for a subclass."""
         return {name: getattr(source, name) for name in cls.model_fields}
 

@@ -1,4 +1,4 @@
-from typing import Annotated, Any
+from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query
@@ -7,6 +7,7 @@ from motoboli.auctions.responses import AuctionResponses
 from motoboli.auctions.schemas import AuctionDetail
 from motoboli.auth.dependencies import Operator
 from motoboli.core.pagination import Page
+from motoboli.core.schemas import Fields
 from motoboli.dependencies import Context, ReadSession, RequestTime
 from motoboli.listings import queries, service
 from motoboli.listings.schemas import (
@@ -16,6 +17,8 @@ from motoboli.listings.schemas import (
     Listing,
     ListingListQuery,
 )
+from motoboli.partners.models import Partner
+from motoboli.sales.models import SaleStatus
 from motoboli.sales.rules import SOLD_STATUSES
 
 router = APIRouter(tags=["listings"])
@@ -31,18 +34,22 @@ async def list_listings(
 ) -> Page[Listing]:
     """List the caller's auctions, or those of all operators."""
 
-    def build_listing(row: tuple[Any, ...]) -> Listing:
-        *summary_columns, winner, sale_status, is_relisted = row
-        summary = responses.build_summary(*summary_columns)
+    def build_listing(
+        auction: Fields,
+        vehicle: Fields,
+        winner: Partner | None,
+        sale_status: SaleStatus | None,
+        is_relisted: bool,
+    ) -> Listing:
+        summary = responses.build_summary(auction, vehicle)
         is_unsold = summary.closed_at is not None and sale_status not in SOLD_STATUSES
         can_relist = is_unsold and not is_relisted
         return Listing(
             **dict(summary), winner=winner, sale_status=sale_status, can_relist=can_relist
         )
 
-    page = await queries.list_listings(session, operator.id, query)
-    items = [build_listing(row) for row in page.rows]
-    return Page(items=items, next_cursor=page.next_cursor, server_time=now)
+    listings = await queries.list_listings(session, operator.id, query)
+    return listings.build_page(build_listing, now)
 
 
 @router.post("/auctions", status_code=201)

@@ -41,6 +41,7 @@ async def create_listing(
     _apply_terms(auction, request, now)
     session.add(auction)
     await session.flush()
+    await session.refresh(auction, ["vehicle_name"])
     record_action(session, operator, "create_auction", auction.id, now)
     await _publish_schedule(session, auction, AuctionChange.SCHEDULED, now)
     return auction.id
@@ -93,4 +94,4 @@ async def _publish_schedule(
     if has_started(auction, now):
         await open_auction(session, auction, now)
     else:
-        await publish_new_version(session, auction, change)
+        publish_new_version(session, auction, change)

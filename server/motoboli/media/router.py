@@ -12,7 +12,7 @@ from motoboli.media.files import delete_media_files, store_media_files
 from motoboli.media.schemas import MediaItem
 from motoboli.media.upload_form import UPLOAD_OPENAPI, Upload
 from motoboli.media.urls import is_media_url_valid
-from motoboli.vehicles.responses import build_media_item, build_vehicle_detail
+from motoboli.vehicles.responses import build_media_item, build_vehicle_response
 from motoboli.vehicles.schemas import VehicleDetail
 
 FILE_HEADERS = {"Cache-Control": "private, max-age=604800, immutable"}
@@ -37,7 +37,7 @@ async def upload_media(
             raise
     if media is not new_media:
         await delete_media_files(context.media_storage, new_media)
-    return build_media_item(media, urls)
+    return build_media_item(media.read_columns(), urls)
 
 
 @router.delete("/vehicles/{vehicle_id}/media/{media_id}", status_code=204)
@@ -59,7 +59,7 @@ async def set_cover_photo(
     urls: MediaUrls,
 ) -> VehicleDetail:
     vehicle = await service.set_cover_photo(session, operator, vehicle_id, media_id, context.clock)
-    return build_vehicle_detail(vehicle, urls)
+    return build_vehicle_response(vehicle, urls)
 
 
 @router.api_route("/media/{file_name}", methods=["GET", "HEAD"], include_in_schema=False)

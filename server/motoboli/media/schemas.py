@@ -11,16 +11,13 @@ class UploadRequest(IdempotentRequest):
     content_hash: str
 
 
-class MediaFields(ApiModel):
+class MediaItem(ApiModel):
+    """url and thumbUrl are relative to the API's address."""
+
     id: UUID
     vehicle_id: UUID
     kind: MediaKind
     order: int
     duration_sec: int | None
-
-
-class MediaItem(MediaFields):
-    """url and thumbUrl are relative to the API's address."""
-
     url: str
     thumb_url: str

@@ -14,7 +14,7 @@ from motoboli.notifications.models import Notification, NotificationKind
 from motoboli.notifications.schemas import MailPreferences
 from motoboli.partners.models import Partner
 from motoboli.partners.queries import lock_partner
-from motoboli.realtime.service import publish_notifications
+from motoboli.realtime.service import publish_notification
 
 MAIL_CATEGORIES = {
     NotificationKind.OUTBID: MailCategory.OUTBID,
@@ -50,14 +50,12 @@ async def notify_partners(
     throttle_key = f"{content.kind}:{content.auction_id}" if is_throttled else None
     await enqueue_mail(session, partner_ids, MAIL_CATEGORIES[content.kind], mail, now, throttle_key)
 
-    notifications = [
-        Notification(
+    for partner_id in partner_ids:
+        notification = Notification(
             id=uuid4(), partner_id=partner_id, is_read=False, created_at=now, **vars(content)
         )
-        for partner_id in partner_ids
-    ]
-    session.add_all(notifications)
-    await publish_notifications(session, notifications)
+        session.add(notification)
+        publish_notification(session, notification)
 
 
 async def mark_notification_read(

@@ -1,20 +1,23 @@
 """Publishes events with NOTIFY, which PostgreSQL delivers only if the transaction commits."""
 
-from collections.abc import Sequence
 from enum import StrEnum, auto
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Text, bindparam, func, select
+from sqlalchemy.event import listens_for
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import Session
 
 from motoboli.auctions.models import Auction
-from motoboli.auctions.schemas import AuctionState
 from motoboli.notifications.models import Notification
-from motoboli.notifications.schemas import NotificationItem
 from motoboli.realtime.schemas import AuctionChange, AuctionEvent, NotificationEvent
 
-NOTIFY_CHANNEL = select(
-    func.pg_notify(bindparam("channel"), func.unnest(bindparam("payloads", type_=ARRAY(Text))))
+PENDING_MESSAGES_KEY = "pending_realtime_messages"
+NOTIFY_CHANNELS = select(
+    func.pg_notify(
+        func.unnest(bindparam("channels", type_=ARRAY(Text))),
+        func.unnest(bindparam("payloads", type_=ARRAY(Text))),
+    )
 )
 
 
@@ -27,29 +30,28 @@ class Channel(StrEnum):
     ACCESS_CHANGES = auto()
 
 
-async def publish_auction_change(
-    session: AsyncSession, auction: Auction, change: AuctionChange
-) -> None:
-    event = AuctionEvent(
-        type="auction", change=change, auction=AuctionState.model_validate(auction)
-    )
-    await _notify_channel(session, Channel.PUBLIC_EVENTS, [event.model_dump_json()])
+def publish_auction_change(session: AsyncSession, auction: Auction, change: AuctionChange) -> None:
+    event = AuctionEvent(type="auction", change=change, auction=auction)
+    _add_pending_message(session, Channel.PUBLIC_EVENTS, event.model_dump_json())
 
 
-async def publish_notifications(
-    session: AsyncSession, notifications: Sequence[Notification]
-) -> None:
-    payloads = []
-    for notification in notifications:
-        item = NotificationItem.model_validate(notification)
-        event = NotificationEvent(type="notification", notification=item)
-        payloads.append(f"{notification.partner_id} {event.model_dump_json()}")
-    await _notify_channel(session, Channel.PARTNER_EVENTS, payloads)
+def publish_notification(session: AsyncSession, notification: Notification) -> None:
+    event = NotificationEvent(type="notification", notification=notification)
+    payload = f"{notification.partner_id} {event.model_dump_json()}"
+    _add_pending_message(session, Channel.PARTNER_EVENTS, payload)
 
 
-async def publish_access_change(session: AsyncSession, partner_id: UUID) -> None:
-    await _notify_channel(session, Channel.ACCESS_CHANGES, [str(partner_id)])
+def publish_access_change(session: AsyncSession, partner_id: UUID) -> None:
+    _add_pending_message(session, Channel.ACCESS_CHANGES, str(partner_id))
 
 
-async def _notify_channel(session: AsyncSession, channel: Channel, payloads: list[str]) -> None:
-    await session.execute(NOTIFY_CHANNEL, {"channel": channel, "payloads": payloads})
+def _add_pending_message(session: AsyncSession, channel: Channel, payload: str) -> None:
+    session.info.setdefault(PENDING_MESSAGES_KEY, []).append((channel, payload))
+
+
+@listens_for(Session, "before_commit")
+def _send_pending_messages(session: Session) -> None:
+    """Send all the messages of a transaction in one statement."""
+    if messages := session.info.pop(PENDING_MESSAGES_KEY, None):
+        channels, payloads = zip(*messages, strict=True)
+        session.execute(NOTIFY_CHANNELS, {"channels": channels, "payloads": payloads})

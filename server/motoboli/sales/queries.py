@@ -18,9 +18,7 @@ MAXIMUM_SOLD_PRICE_COUNT = 5
 IS_UNFINISHED_SALE = has_status(Sale.status, *UNFINISHED_STATUSES)
 IS_SOLD = has_status(Sale.status, *SOLD_STATUSES)
 OLDEST_FIRST = SortOrder(Sale.created_at, Sale.auction_id)
-SELECT_SALES = select(Sale).options(
-    joinedload(Sale.partner), joinedload(Sale.auction).joinedload(Auction.vehicle)
-)
+SELECT_SALES = select(Sale).options(joinedload(Sale.partner), joinedload(Sale.auction))
 
 
 async def lock_sale(session: AsyncSession, auction_id: UUID) -> Sale:

@@ -5,7 +5,7 @@ from fastapi import APIRouter
 from motoboli.auth.dependencies import Operator
 from motoboli.dependencies import Context, MediaUrls, ReadSession, RequestTime, WriteSession
 from motoboli.vehicles import queries, service
-from motoboli.vehicles.responses import build_vehicle_detail
+from motoboli.vehicles.responses import build_vehicle_response
 from motoboli.vehicles.schemas import VehicleCreateRequest, VehicleDetail, VehicleUpdateRequest
 
 router = APIRouter(prefix="/vehicles", tags=["vehicles"])
@@ -20,14 +20,14 @@ async def create_vehicle(
     urls: MediaUrls,
 ) -> VehicleDetail:
     vehicle = await service.create_vehicle(session, operator, body, now)
-    return build_vehicle_detail(vehicle, urls)
+    return build_vehicle_response(vehicle, urls)
 
 
 @router.get("/{vehicle_id}")
 async def get_vehicle(
     vehicle_id: UUID, _operator: Operator, session: ReadSession, urls: MediaUrls
 ) -> VehicleDetail:
-    return build_vehicle_detail(await queries.get_vehicle(session, vehicle_id), urls)
+    return build_vehicle_response(await queries.get_vehicle(session, vehicle_id), urls)
 
 
 @router.put("/{vehicle_id}")
@@ -40,4 +40,4 @@ async def update_vehicle(
     urls: MediaUrls,
 ) -> VehicleDetail:
     vehicle = await service.update_vehicle(session, operator, vehicle_id, body, context.clock)
-    return build_vehicle_detail(vehicle, urls)
+    return build_vehicle_response(vehicle, urls)

@@ -39,7 +39,7 @@ class VehicleUpdateRequest(VehicleInput):
     version: StrictInt | None = None
 
 
-class VehicleIdentity(ApiModel):
+class VehicleSummary(ApiModel):
     id: UUID
     make: str
     model: str
@@ -49,22 +49,16 @@ class VehicleIdentity(ApiModel):
     fuel_type: FuelType
     city: str
     state: str
+    thumb_url: str | None
+    media_count: int
 
 
-class VehicleRecord(VehicleIdentity):
+class VehicleDetail(VehicleSummary):
+    """The first photo in media is the cover."""
+
     owners: int
     registration_year: int | None
     inspection: Inspection
     created_by: UUID
     version: int
-
-
-class VehicleSummary(VehicleIdentity):
-    thumb_url: str | None
-    media_count: int
-
-
-class VehicleDetail(VehicleSummary, VehicleRecord):
-    """The first photo in media is the cover."""
-
     media: list[MediaItem]

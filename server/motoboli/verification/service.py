@@ -48,7 +48,7 @@ async def suspend_partner(
     partner = await _lock_partner_with_status(session, partner_id, PartnerStatus.VERIFIED)
     partner.status = PartnerStatus.SUSPENDED
     partner.suspension_reason = reason
-    await publish_access_change(session, partner.id)
+    publish_access_change(session, partner.id)
     mail = messages.build_suspended_mail(partner)
     await enqueue_mail(session, [partner.id], MailCategory.ACCOUNT, mail, now)
     record_action(session, operator, "suspend_partner", partner.id, now)

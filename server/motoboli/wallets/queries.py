@@ -4,7 +4,6 @@ from uuid import UUID
 
 from sqlalchemy import BigInteger, ColumnElement, Row, case, cast, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
 
 from motoboli.auctions.models import Auction
 from motoboli.core.pagination import PageQuery, RowPage, SortOrder, fetch_page
@@ -17,10 +16,8 @@ NEWEST_FIRST = SortOrder(
     WalletTransaction.created_at, WalletTransaction.sequence_number, descending=True
 )
 OLDEST_FIRST = SortOrder(WalletTransaction.created_at, WalletTransaction.sequence_number)
-SELECT_TRANSACTIONS = (
-    select(WalletTransaction, Auction)
-    .outerjoin(Auction, Auction.id == WalletTransaction.ref_id)
-    .options(joinedload(Auction.vehicle))
+SELECT_TRANSACTIONS = select(WalletTransaction, Auction).outerjoin(
+    Auction, Auction.id == WalletTransaction.ref_id
 )
 
 
