@@ -1059,13 +1059,13 @@ export type VehicleDetail = {
   fuelType: FuelType;
   city: string;
   state: string;
+  thumbUrl: string | null;
+  mediaCount: number;
   owners: number;
   registrationYear: number | null;
   inspection: Inspection;
   createdBy: string;
   version: number;
-  thumbUrl: string | null;
-  mediaCount: number;
   media: MediaItem[];
 };
 export type DepositRule = {
