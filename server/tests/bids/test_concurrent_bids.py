@@ -40,7 +40,9 @@ async def test_one_balance_cannot_fund_two_concurrent_bids(market):
     bidder = await market.create_partner(balance=5_000)
     auctions = await create_auctions(market, 2)
 
-    responses = await asyncio.gather(*(bidder.send_bid(auction, 50_000) for auction in auctions))
+    async with hold_row_lock(market, "wallets", bidder.profile, "partner_id") as queue_request:
+        bids = [await queue_request(bidder.send_bid(auction, 50_000)) for auction in auctions]
+    responses = await asyncio.gather(*bids)
 
     assert sorted(map(get_error, responses)) == [ACCEPTED, (409, "insufficient_balance")]
 
