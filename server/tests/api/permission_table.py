@@ -108,6 +108,9 @@ ROUTES_BY_AUDIENCE = {
         "POST /sales/{auction_id}/status",
     ],
 }
+AUDIENCES_BY_ROUTE = {
+    route: audience for audience, routes in ROUTES_BY_AUDIENCE.items() for route in routes
+}
 
 SOCKET_ROUTE = "WEBSOCKET /realtime"
 SOCKET_CALLERS = {"verified", "operator"}

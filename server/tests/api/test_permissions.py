@@ -6,16 +6,13 @@ import pytest
 from fastapi.routing import iter_route_contexts
 
 from tests.api.permission_table import (
+    AUDIENCES_BY_ROUTE,
     ERRORS_BY_AUDIENCE,
     ROUTES_BY_AUDIENCE,
     SOCKET_CALLERS,
     SOCKET_ROUTE,
 )
 from tests.support.client import get_error
-
-AUDIENCES_BY_ROUTE = {
-    route: audience for audience, routes in ROUTES_BY_AUDIENCE.items() for route in routes
-}
 
 
 @pytest.fixture
