@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { RUPEE_SIGN } from '../../utils/formatNumber';
 import { FieldPair } from '../listingForm/FieldPair';
-import { NumberField } from '../listingForm/NumberField';
 import { FormTextField } from '../ui/FormTextField';
+import { NumberField } from '../ui/NumberField';
 import type { FilterControl } from './filterSchema';
 
 export function RangeFields({

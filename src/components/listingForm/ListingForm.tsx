@@ -7,6 +7,7 @@ import type {
   ListingStep,
 } from '../../services/listing/listingDraft';
 import { draftStepChanged } from '../../store/listingDraftsSlice';
+import { formatVehicleName } from '../../utils/formatVehicle';
 import { ExitGuard } from './ExitGuard';
 import { InspectionStep } from './inspection/InspectionStep';
 import { ListingFormHeader } from './ListingFormHeader';
@@ -35,11 +36,16 @@ export function ListingForm({
     dispatch(draftStepChanged({ draftId: draft.id, step }));
   }
 
+  const vehicleName = formatVehicleName(draft.values.vehicle);
   const stepProps = { draft, media, saveError, onStepChange: changeStep };
 
   return (
     <>
-      <ListingFormHeader mode={draft.mode} trailing={headerAction} />
+      <ListingFormHeader
+        mode={draft.mode}
+        subtitle={draft.step === 'vehicle' ? undefined : vehicleName}
+        trailing={headerAction}
+      />
       {draft.step === 'vehicle' && <VehicleStep {...stepProps} />}
       {draft.step === 'media' && <MediaStep {...stepProps} />}
       {draft.step === 'inspection' && <InspectionStep {...stepProps} />}

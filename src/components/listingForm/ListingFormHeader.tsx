@@ -7,11 +7,13 @@ import { ScreenHeader } from '../ui/ScreenHeader';
 
 interface ListingFormHeaderProps {
   mode: ListingDraft['mode'];
+  subtitle?: string;
   trailing?: ReactNode;
 }
 
 export function ListingFormHeader({
   mode,
+  subtitle,
   trailing,
 }: ListingFormHeaderProps): ReactElement {
   const { t } = useTranslation('listing');
@@ -20,6 +22,7 @@ export function ListingFormHeader({
   return (
     <ScreenHeader
       title={t(`form.titles.${mode}`)}
+      subtitle={subtitle}
       backIcon="close"
       backLabel={t('form.close')}
       // ExitGuard would turn goBack into a move to the previous step.

@@ -23,6 +23,8 @@ export interface MediaGroup {
 
 export interface DraftMedia
   extends Record<MediaKind, MediaGroup>, UploadCounts {
+  /** False until the stored photos are known. */
+  hasNoPhotos: boolean;
   isLoading: boolean;
   loadError: unknown;
   refetch: () => void;
@@ -31,7 +33,8 @@ export interface DraftMedia
 export function useDraftMedia({ id, vehicleId }: ListingDraft): DraftMedia {
   const query = api.useGetVehicleQuery(vehicleId ? { vehicleId } : skipToken);
   const draftUploads = useAppSelector(state => selectDraftUploads(state, id));
-  const isMissing = vehicleId !== null && query.currentData === undefined;
+  const isAwaitingVehicle =
+    vehicleId !== null && query.currentData === undefined;
 
   function getGroup(kind: MediaKind): MediaGroup {
     const items =
@@ -42,12 +45,15 @@ export function useDraftMedia({ id, vehicleId }: ListingDraft): DraftMedia {
     return { items, uploads, totalCount, remainingCount };
   }
 
+  const photo = getGroup('photo');
+
   return {
-    photo: getGroup('photo'),
+    photo,
     video: getGroup('video'),
     ...countUploads(draftUploads),
-    isLoading: isMissing && !query.isError && draftUploads.length === 0,
-    loadError: isMissing ? query.error : undefined,
+    hasNoPhotos: !isAwaitingVehicle && photo.totalCount === 0,
+    isLoading: isAwaitingVehicle && !query.isError && draftUploads.length === 0,
+    loadError: isAwaitingVehicle ? query.error : undefined,
     refetch() {
       if (vehicleId !== null) {
         query.refetch();

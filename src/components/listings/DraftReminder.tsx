@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectNewDraft } from '../../store/listingDraftsSlice';
 import { countUploads, selectDraftUploads } from '../../store/uploadsSlice';
+import { formatUploadStatus } from '../listingForm/formatUploadStatus';
 import { MenuGroup } from '../ui/MenuGroup';
 import { MenuRow } from '../ui/MenuRow';
 
@@ -14,16 +15,7 @@ export function DraftReminder(): ReactElement | null {
   const navigation = useNavigation();
   const draft = useAppSelector(selectNewDraft);
   const uploads = useAppSelector(state => selectDraftUploads(state, draft.id));
-  const { pendingCount, failedCount } = countUploads(uploads);
-
-  function getUploadStatus(): string | undefined {
-    if (failedCount > 0) {
-      return t('terms.review.failed', { count: failedCount });
-    }
-    return pendingCount > 0
-      ? t('terms.review.pending', { count: pendingCount })
-      : undefined;
-  }
+  const uploadCounts = countUploads(uploads);
 
   if (!draft.isModified) {
     return null;
@@ -32,9 +24,9 @@ export function DraftReminder(): ReactElement | null {
     <MenuGroup>
       <MenuRow
         icon="file-document-edit-outline"
-        tone={failedCount > 0 ? 'caution' : 'brand'}
+        tone={uploadCounts.failedCount > 0 ? 'caution' : 'brand'}
         label={t('list.continueDraft')}
-        value={getUploadStatus()}
+        value={formatUploadStatus(uploadCounts)}
         onPress={() => navigation.navigate('ListingForm', { mode: 'new' })}
       />
     </MenuGroup>

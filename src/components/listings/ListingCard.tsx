@@ -2,25 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Listing, SaleStatus } from '../../services/generatedApi';
-import type { Tone } from '../../theme/tokens';
+import type { Listing } from '../../services/generatedApi';
 import { formatRupees } from '../../utils/formatNumber';
 import { AuctionRowHeader } from '../auctions/AuctionRowHeader';
 import { CountdownBadge } from '../auctions/CountdownBadge';
+import { SaleStatusBadge } from '../common/SaleStatusBadge';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { PressableScale } from '../ui/PressableScale';
 import { Text } from '../ui/Text';
 import { ListingActions } from './ListingActions';
 import { WinnerPanel } from './WinnerPanel';
-
-const SALE_STATUS_TONES: Record<SaleStatus, Tone> = {
-  payment_due: 'caution',
-  paid: 'positive',
-  collected: 'positive',
-  forfeited: 'negative',
-  refunded: 'neutral',
-};
 
 interface ListingCardProps {
   listing: Listing;
@@ -43,12 +35,7 @@ function ListingCardContent({
 
   function renderBadge(): ReactElement {
     if (listing.saleStatus !== null) {
-      return (
-        <Badge
-          label={t(`card.saleStatuses.${listing.saleStatus}`)}
-          tone={SALE_STATUS_TONES[listing.saleStatus]}
-        />
-      );
+      return <SaleStatusBadge status={listing.saleStatus} />;
     }
     const isUnsold = listing.status === 'closed' && listing.bidCount === 0;
     return isUnsold ? (

@@ -9,8 +9,8 @@ import type {
 } from '../../../services/listing/inspectionForm';
 import { RUPEE_SIGN } from '../../../utils/formatNumber';
 import { Card } from '../../ui/Card';
+import { NumberField } from '../../ui/NumberField';
 import { ChoiceField } from '../ChoiceField';
-import { NumberField } from '../NumberField';
 import { InsuranceField } from './InsuranceField';
 
 const RC_STATUSES: RcStatus[] = ['original', 'duplicate', 'missing'];

@@ -85,7 +85,8 @@ const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
     padding: spacing.sm,
     backgroundColor: colors.mediaScrim,
   },
-  failed: { backgroundColor: colors.dangerScrim },
+  // The padding keeps the retry icon clear of the remove button's touch target.
+  failed: { paddingTop: spacing.xxxl, backgroundColor: colors.dangerScrim },
   remove: {
     position: 'absolute',
     top: 0,

@@ -6,6 +6,7 @@ import type { ListingValues } from '../../../services/listing/listingDraft';
 import { formatVehicleName } from '../../../utils/formatVehicle';
 import { MenuGroup } from '../../ui/MenuGroup';
 import { MenuRow } from '../../ui/MenuRow';
+import { formatUploadStatus } from '../formatUploadStatus';
 import type { StepProps } from '../StepLayout';
 
 interface ListingReviewProps extends Pick<StepProps, 'media' | 'onStepChange'> {
@@ -19,28 +20,13 @@ export function ListingReview({
   onStepChange,
 }: ListingReviewProps): ReactElement {
   const { t } = useTranslation('listing', { keyPrefix: 'terms.review' });
-  const { photo, video, pendingCount, failedCount } = media;
-
-  function getPhotoText(): string {
-    if (media.isLoading || media.loadError) {
-      return t('unknownPhotos');
-    }
-    return photo.totalCount > 0
+  const { photo, video, failedCount } = media;
+  const photoText =
+    photo.totalCount > 0
       ? t('photos', { count: photo.totalCount })
-      : t('noPhotos');
-  }
-
-  function getMediaStatus(): string | undefined {
-    if (failedCount > 0) {
-      return t('failed', { count: failedCount });
-    }
-    if (pendingCount > 0) {
-      return t('pending', { count: pendingCount });
-    }
-    return video.totalCount > 0
-      ? t('videos', { count: video.totalCount })
-      : undefined;
-  }
+      : t('media');
+  const videoText =
+    video.totalCount > 0 ? t('videos', { count: video.totalCount }) : undefined;
 
   return (
     <MenuGroup>
@@ -52,9 +38,9 @@ export function ListingReview({
       />
       <MenuRow
         icon="image-multiple-outline"
-        label={getPhotoText()}
-        value={getMediaStatus()}
-        tone={photo.totalCount === 0 || failedCount > 0 ? 'caution' : undefined}
+        label={photoText}
+        value={formatUploadStatus(media) ?? videoText}
+        tone={failedCount > 0 ? 'caution' : undefined}
         onPress={() => onStepChange('media')}
       />
       <MenuRow

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { Terms, TermsValues } from '../../../services/listing/termsForm';
 import { RUPEE_SIGN } from '../../../utils/formatNumber';
+import { NumberField } from '../../ui/NumberField';
 import { FieldPair } from '../FieldPair';
-import { NumberField } from '../NumberField';
 
 interface PriceFieldsProps {
   form: UseFormReturn<TermsValues, unknown, Terms>;

@@ -69,6 +69,19 @@ export function TermsStep({
         onPress: submitForm,
       }}
     >
+      {media.hasNoPhotos && (
+        <Banner
+          tone="caution"
+          icon="image-off-outline"
+          message={t('terms.noPhotos')}
+          actions={[
+            {
+              label: t('terms.addPhotos'),
+              onPress: () => onStepChange('media'),
+            },
+          ]}
+        />
+      )}
       <PriceFields form={form} />
       <Card gap="lg" onLayout={handleTargetLayout}>
         <ScheduleField form={form} name="startAt" />

@@ -2,17 +2,14 @@ import type { ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type {
-  FuelType,
-  VehicleCreateRequest,
-} from '../../../services/generatedApi';
+import { FUEL_TYPES } from '../../../services/fuelTypes';
+import type { VehicleCreateRequest } from '../../../services/generatedApi';
 import type { VehicleValues } from '../../../services/listing/vehicleForm';
 import { FormTextField } from '../../ui/FormTextField';
+import { NumberField } from '../../ui/NumberField';
 import { ChoiceField } from '../ChoiceField';
 import { FieldPair } from '../FieldPair';
-import { NumberField } from '../NumberField';
 
-const FUEL_TYPES: FuelType[] = ['petrol', 'electric', 'cng', 'other'];
 const NAME_INPUT_PROPS = {
   autoCapitalize: 'words',
   autoCorrect: false,

@@ -7,7 +7,7 @@ import {
 } from 'react-hook-form';
 
 import { regroupDigits } from '../../utils/regroupDigits';
-import { TextField, type TextFieldProps } from '../ui/TextField';
+import { TextField, type TextFieldProps } from './TextField';
 
 interface NumberFieldProps<
   Values extends FieldValues,
