@@ -46,8 +46,8 @@ JOB_INTERVAL_SECONDS: dict[Job, int] = {
     recheck_pending_top_ups: 60,
     deliver_outbox: 2,
     erase_due_accounts: 60,
-    delete_unlisted_vehicles: 3600,
-    delete_expired_rows: 3600,
+    delete_unlisted_vehicles: 600,
+    delete_expired_rows: 600,
 }
 
 
