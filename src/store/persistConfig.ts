@@ -6,7 +6,8 @@ import { uploadsTransform } from './uploadsSlice';
 
 /** Increase this when a persisted slice or a cached response changes shape. */
 const STORAGE_VERSION = 1;
-const WRITE_INTERVAL_MS = 5_000;
+/** redux-persist serializes one changed slice per interval and writes after the last. */
+const SLICE_INTERVAL_MS = 250;
 
 /** A slice that holds an account's data must reset itself on sessionEnded. */
 const PERSISTED_SLICES: (keyof RootState)[] = [
@@ -28,7 +29,7 @@ export function createPersistConfig(
     version: STORAGE_VERSION,
     whitelist: PERSISTED_SLICES,
     transforms: [uploadsTransform],
-    throttle: WRITE_INTERVAL_MS,
+    throttle: SLICE_INTERVAL_MS,
     // After the default timeout of 5 s, a slow read would discard the stored state.
     timeout: 0,
     migrate: async storedState =>
