@@ -4,7 +4,10 @@ import type {
   AuctionSummary,
   MyBidsSection,
 } from '../../../src/services/generatedApi';
-import { buildAuction } from '../../support/factories/auctions';
+import {
+  buildAuction,
+  buildAuctionEvent,
+} from '../../support/factories/auctions';
 import { buildPage } from '../../support/factories/pages';
 import { FakeApi } from '../../support/FakeApi';
 import { getCurrentRoute, renderApp } from '../../support/renderApp';
@@ -165,6 +168,16 @@ describe('rows', () => {
     await renderMyBids({ leading: [{ ...leading, myMaximumAmount: 60_000 }] });
 
     expect(screen.getByText(/₹60,000/)).toBeOnTheScreen();
+  });
+
+  it("raises the partner's top bid when their proxy bid answers a competing bid", async () => {
+    const { realtime } = await renderMyBids({
+      leading: [{ ...leading, myMaximumAmount: 60_000 }],
+    });
+
+    await realtime.sendEvent(buildAuctionEvent('bid', { highestBid: 52_500 }));
+
+    expect(screen.getAllByText('₹52,500')).toHaveLength(2);
   });
 
   it('marks a cancelled auction under Lost with its reason', async () => {

@@ -24,10 +24,11 @@ interface MyBidAmountsProps {
 
 /** Extends the touch area of the card's header, which is the accessible control. */
 export function MyBidAmounts({
-  auction: { id, myTopBid, highestBid, myBidStatus },
+  auction,
   onPress,
 }: MyBidAmountsProps): ReactElement {
   const { t } = useTranslation('myBids');
+  const { id, highestBid, myBidStatus } = auction;
 
   return (
     <Pressable
@@ -36,7 +37,11 @@ export function MyBidAmounts({
       onPress={onPress}
       style={styles.amounts}
     >
-      <LabelledAmount auctionId={id} label={t('myTopBid')} amount={myTopBid} />
+      <LabelledAmount
+        auctionId={id}
+        label={t('myTopBid')}
+        amount={getMyTopBid(auction)}
+      />
       <LabelledAmount
         auctionId={id}
         label={t('highestBid')}
@@ -45,6 +50,19 @@ export function MyBidAmounts({
       />
     </Pressable>
   );
+}
+
+/** A socket event omits myTopBid, but a price within myMaximumAmount is the proxy's bid. */
+function getMyTopBid({
+  highestBid,
+  myMaximumAmount,
+  myTopBid,
+}: AuctionSummary): number | null {
+  const isProxyLeading =
+    highestBid !== null &&
+    myMaximumAmount !== null &&
+    highestBid <= myMaximumAmount;
+  return isProxyLeading ? highestBid : myTopBid;
 }
 
 interface LabelledAmountProps {

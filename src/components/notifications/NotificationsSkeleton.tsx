@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { spacing } from '../../theme/tokens';
 import { Card } from '../ui/Card';
 import { Column } from '../ui/Column';
 import { Row } from '../ui/Row';
@@ -7,9 +9,20 @@ import { Skeleton } from '../ui/Skeleton';
 
 const CARD_COUNT = 5;
 
-export function NotificationsSkeleton(): ReactElement[] {
-  return Array.from({ length: CARD_COUNT }, (_, index) => (
-    <Card key={index} padding="md">
+export function NotificationsSkeleton(): ReactElement {
+  return (
+    <>
+      <Skeleton width="30%" height={20} style={styles.summary} />
+      {Array.from({ length: CARD_COUNT }, (_, index) => (
+        <CardSkeleton key={index} />
+      ))}
+    </>
+  );
+}
+
+function CardSkeleton(): ReactElement {
+  return (
+    <Card padding="md">
       <Row gap="md" align="flex-start">
         <Skeleton width={40} height={40} radius="pill" />
         <Column flex={1} gap="sm">
@@ -20,5 +33,9 @@ export function NotificationsSkeleton(): ReactElement[] {
         </Column>
       </Row>
     </Card>
-  ));
+  );
 }
+
+const styles = StyleSheet.create({
+  summary: { marginTop: spacing.md },
+});
