@@ -28,3 +28,13 @@ export async function restartWithoutSocket(page: Page): Promise<void> {
   await page.routeWebSocket(/\/realtime$/, socket => socket.close());
   await page.reload();
 }
+
+/** Restarts the app and waits until the server has accepted its realtime socket. */
+export async function restartWithSocket(page: Page): Promise<void> {
+  await page.goto('about:blank');
+  const firstFrame = page
+    .waitForEvent('websocket')
+    .then(socket => socket.waitForEvent('framereceived'));
+  await page.goto('/');
+  await firstFrame;
+}

@@ -1,0 +1,48 @@
+import { registerPartner, signInThroughApi } from '../support/accounts';
+import { captureScreen } from '../support/captureScreen';
+import { expect, test } from '../support/fixtures';
+import { failRequests, stallRequests } from '../support/network';
+
+test('Alerts and e-mail preferences', async ({ api, openApp }) => {
+  const page = await openApp(await signInThroughApi(api, 'asha@example.com'));
+  await page.getByRole('button', { name: /^Alerts/ }).click();
+  await expect(page.getByText('Mark all read')).toBeVisible();
+  await captureScreen(page, 'notifications/inbox');
+
+  await page.getByRole('button', { name: 'E-mail alerts' }).click();
+  await expect(page.getByRole('switch', { name: 'Outbid' })).toBeVisible();
+  await captureScreen(page, 'notifications/preferences');
+
+  await failRequests(page, '/notifications/mail-preferences');
+  await page.getByRole('switch', { name: 'Outbid' }).click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'notifications/preferences-not-saved');
+});
+
+test('Alerts while loading', async ({ createPartner, openApp }) => {
+  const page = await openApp(await createPartner());
+  await stallRequests(page, '/notifications');
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await page.reload();
+  await page.getByRole('button', { name: /^Alerts/ }).click();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+
+  await captureScreen(page, 'notifications/loading');
+});
+
+test('No alerts and an unconfirmed address', async ({
+  api,
+  operator,
+  openApp,
+}) => {
+  const partner = await registerPartner(api);
+  await operator.api.post(`/partners/${partner.id}/verify`);
+  const page = await openApp(partner);
+  await page.getByRole('button', { name: /^Alerts/ }).click();
+  await expect(page.getByText('No alerts yet')).toBeVisible();
+  await captureScreen(page, 'notifications/empty-unconfirmed');
+
+  await page.getByRole('button', { name: 'E-mail alerts' }).click();
+  await expect(page.getByRole('switch', { name: 'Outbid' })).toBeVisible();
+  await captureScreen(page, 'notifications/preferences-unconfirmed');
+});
