@@ -1,0 +1,149 @@
+import type { Page } from '@playwright/test';
+
+import { captureScreen } from '../support/captureScreen';
+import { expect, test } from '../support/fixtures';
+import {
+  addFromLibrary,
+  chooseOption,
+  clickButton,
+  completeVehicleStep,
+  enterPrices,
+  fillField,
+  getArtworkPath,
+  skipInspectionStep,
+  VIDEO_PATH,
+} from '../support/listings';
+
+async function addPhotos(page: Page, ...views: string[]): Promise<void> {
+  const filePaths = views.map(view =>
+    getArtworkPath(`classic-black-${view}.webp`),
+  );
+  await addFromLibrary(page, 'photo', ...filePaths);
+}
+
+test('Vehicle step', async ({ operator, openApp }) => {
+  const page = await openApp(operator);
+
+  await clickButton(page, 'New listing');
+  await expect(page.getByText('Step 1 of 4')).toBeVisible();
+  await captureScreen(page, 'listing-form/vehicle');
+
+  await chooseOption(page, 'Honda');
+  await fillField(page, 'Year', '1975');
+  await clickButton(page, 'Next: photos');
+  await expect(page.getByText('Enter the model')).toBeVisible();
+  await captureScreen(page, 'listing-form/vehicle-errors');
+
+  await clickButton(page, 'Discard');
+  await expect(page.getByText('Discard this draft?')).toBeVisible();
+  await captureScreen(page, 'listing-form/discard');
+});
+
+test('Media step', async ({ operator, openApp, apiUrl }) => {
+  const page = await openApp(operator);
+  const uploadUrl = `${apiUrl}/vehicles/*/media`;
+  await completeVehicleStep(page, 'Classic 350');
+  await captureScreen(page, 'listing-form/media-empty');
+
+  await addPhotos(page, 'side', 'engine');
+  await addFromLibrary(page, 'video', VIDEO_PATH);
+  await expect(
+    page.getByRole('button', { name: /^(Photo|Video) \d/ }),
+  ).toHaveCount(3);
+  await clickButton(page, 'Photo 2');
+  await captureScreen(page, 'listing-form/media-actions');
+  await clickButton(page, 'Make cover');
+
+  await page.route(uploadUrl, () => {});
+  await page.route(uploadUrl, route => route.abort(), { times: 1 });
+  await addPhotos(page, 'front', 'rear', 'side');
+  await expect(page.getByText('1 photo did not upload')).toBeVisible();
+  await captureScreen(page, 'listing-form/media-uploading');
+});
+
+test('Refused file', async ({ operator, openApp }) => {
+  const page = await openApp(operator);
+  await completeVehicleStep(page, 'Classic 350');
+
+  await addFromLibrary(page, 'photo', __filename);
+
+  await expect(page.getByText('Photo 1 was not accepted')).toBeVisible();
+  await captureScreen(page, 'listing-form/media-refused');
+});
+
+test('Condition step', async ({ operator, openApp }) => {
+  const page = await openApp(operator);
+  await completeVehicleStep(page, 'Classic 350');
+  await addPhotos(page, 'side', 'engine', 'rear');
+  await clickButton(page, 'Next: condition');
+
+  await chooseOption(page, 'Engine starts: Yes');
+  await chooseOption(page, 'Body: Good');
+  await chooseOption(page, 'Engine: Fair');
+  await clickButton(page, 'Add note or photo: Engine');
+  await fillField(page, 'Engine note', 'Slight oil seep at the head');
+  await chooseOption(page, 'Engine: photo 2');
+  await captureScreen(page, 'listing-form/condition');
+
+  await chooseOption(page, 'Loan: No loan');
+  await clickButton(page, 'Insurance expiry: Not checked');
+  await captureScreen(page, 'listing-form/insurance-expiry');
+
+  await page.getByRole('radio', { name: /^28 / }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await fillField(page, 'Pending challans', '1500');
+  await captureScreen(page, 'listing-form/documents');
+});
+
+test('Prices and schedule', async ({ operator, openApp }) => {
+  const page = await openApp(operator);
+  await completeVehicleStep(page, 'Classic 350');
+  await skipInspectionStep(page);
+
+  await fillField(page, 'Base price', '95000');
+  await fillField(page, 'Market value', '9999999');
+  await captureScreen(page, 'listing-form/terms');
+
+  await chooseOption(page, 'Pick a time to close');
+  await captureScreen(page, 'listing-form/pick-day');
+
+  await page.getByRole('tab', { name: /[ap]m$/ }).click();
+  await captureScreen(page, 'listing-form/pick-time');
+});
+
+test('Saving', async ({ operator, openApp, apiUrl }) => {
+  const page = await openApp(operator);
+  await completeVehicleStep(page, 'Classic 350');
+  await page.route(`${apiUrl}/vehicles/*/media`, () => {});
+  await addPhotos(page, 'side');
+  await expect(page.getByText('1 of 12')).toBeVisible();
+  await skipInspectionStep(page);
+  await enterPrices(page);
+
+  await clickButton(page, 'Save listing');
+  await expect(page.getByText('when 1 upload finishes')).toBeVisible();
+  await captureScreen(page, 'listing-form/waiting-for-upload');
+});
+
+test('Failed and successful save', async ({ operator, openApp }) => {
+  const page = await openApp(operator);
+  await completeVehicleStep(page, 'Classic 350');
+  await addPhotos(page, 'side');
+  await expect(
+    page.getByRole('button', { name: 'Photo 1, cover' }),
+  ).toBeVisible();
+  await skipInspectionStep(page);
+  await enterPrices(page);
+
+  await page.context().setOffline(true);
+  await clickButton(page, 'Save listing');
+  await expect(page.getByText('We could not reach MotoBoli')).toBeVisible();
+  await captureScreen(page, 'listing-form/offline');
+
+  await page.context().setOffline(false);
+  await clickButton(page, 'Save listing');
+  await expect(
+    page.getByRole('heading', { name: 'Listing scheduled' }),
+  ).toBeVisible();
+  await captureScreen(page, 'listing-form/saved');
+});
