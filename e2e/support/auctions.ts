@@ -76,3 +76,11 @@ export function placeBid(
 ): Promise<BidResult> {
   return partner.api.post(`/auctions/${auction.id}/bids`, { amount });
 }
+
+export async function setProxyBid(
+  partner: Account,
+  auction: { id: string },
+  maximumAmount: number,
+): Promise<void> {
+  await partner.api.put(`/auctions/${auction.id}/proxy-bid`, { maximumAmount });
+}

@@ -1,11 +1,13 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { getAuctionCard } from './auctionLists';
+
 /** Opens an auction from the list that is on screen. */
 export async function openAuction(
   page: Page,
-  vehicleName = 'Royal Enfield Classic 350',
+  vehicleName?: string,
 ): Promise<void> {
-  await page.getByRole('button', { name: vehicleName }).first().click();
+  await getAuctionCard(page, vehicleName).first().click();
   await page.getByRole('heading', { name: 'Condition' }).waitFor();
 }
 
@@ -32,4 +34,17 @@ export async function submitBid(page: Page, amount: number): Promise<void> {
   await openBidSheet(page);
   await reviewBid(page, amount);
   await confirmBid(page);
+}
+
+/** Lets the next bid reach the server, and fails the connection in place of its response. */
+export async function dropNextBidResponse(page: Page): Promise<void> {
+  let hasDroppedResponse = false;
+  await page.route(/\/auctions\/[^/]+\/(bids|proxy-bid)$/, async route => {
+    if (hasDroppedResponse || route.request().method() === 'GET') {
+      return route.fallback();
+    }
+    hasDroppedResponse = true;
+    await route.fetch();
+    await route.abort();
+  });
 }

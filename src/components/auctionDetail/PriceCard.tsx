@@ -31,18 +31,14 @@ export function PriceCard({ auction }: PriceCardProps): ReactElement {
   const priceLabel = t(
     highestBid === null ? 'basePrice' : BID_LABEL_KEYS[status],
   );
-  const bidCountLabel =
-    bidCount === 0 && auction.closedAt === null
-      ? t('noBidsYet')
-      : t('bidCount', { count: bidCount });
 
   return (
     <Card gap="md">
-      <Column gap="xs">
+      <Column gap="sm">
         <Row gap="sm" justify="space-between">
           <Column flex={1}>
             <Text variant="caption" tone="muted">
-              {priceLabel} · {bidCountLabel}
+              {priceLabel} · {t('bidCount', { count: bidCount })}
             </Text>
           </Column>
           <BidStatusBadge

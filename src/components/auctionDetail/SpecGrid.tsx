@@ -14,7 +14,7 @@ interface SpecGridProps {
 }
 
 export function SpecGrid({ vehicle }: SpecGridProps): ReactElement {
-  const { t } = useTranslation('auctionDetail');
+  const { t } = useTranslation(['auctionDetail', 'listing']);
 
   return (
     <Row gap="sm" align="stretch" wrap>
@@ -31,7 +31,7 @@ export function SpecGrid({ vehicle }: SpecGridProps): ReactElement {
       <SpecTile
         icon="gas-station-outline"
         label={t('specs.fuel')}
-        value={t(`fuelTypes.${vehicle.fuelType}`)}
+        value={t(`listing:vehicle.fuelTypes.${vehicle.fuelType}`)}
       />
       <SpecTile
         icon="account-outline"

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { useHasElapsed } from '../../hooks/useHasElapsed';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { spacing } from '../../theme/tokens';
 import { formatRupees } from '../../utils/formatNumber';
 import { Button } from '../ui/Button';
 import { Column } from '../ui/Column';
@@ -54,5 +55,5 @@ export function BidConfirmActions({
 
 const styles = StyleSheet.create({
   ignoreTouches: { pointerEvents: 'none' },
-  confirmButton: { flex: 1 },
+  confirmButton: { flex: 1, paddingHorizontal: spacing.sm },
 });

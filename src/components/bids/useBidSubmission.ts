@@ -106,7 +106,10 @@ function useSendAttempt(
     } = attempt;
     const { data, error } = await (mode === 'single'
       ? placeBid({ auctionId, bidRequest: { amount, idempotencyKey } })
-      : setProxyBid({ auctionId, proxyBidRequest: { maximumAmount: amount } }));
+      : setProxyBid({
+          auctionId,
+          proxyBidRequest: { maximumAmount: amount, idempotencyKey },
+        }));
     if (data) {
       return { ...attempt, status: 'accepted', responseAuction: data.auction };
     }

@@ -4,6 +4,7 @@ import type {
   Inspection,
   VehiclePart,
 } from '../../services/generatedApi';
+import { VEHICLE_PARTS } from '../../services/listing/inspectionForm';
 
 const t = i18n.getFixedT(null, 'inspection');
 
@@ -19,14 +20,6 @@ export interface Finding {
 
 const MIN_SUMMARY_LENGTH = 3;
 const SEVERITY_ORDER: Severity[] = ['poor', 'fair', 'unchecked', 'good'];
-const VEHICLE_PARTS: VehiclePart[] = [
-  'engine',
-  'body',
-  'tyres',
-  'brakes',
-  'suspension',
-  'electricals',
-];
 
 export function isChecked({ severity }: Finding): boolean {
   return severity !== 'unchecked';

@@ -80,13 +80,15 @@ export function MediaCarousel({
           <Badge tone="overlay" icon="play" label={t('video')} />
         </PressableScale>
       )}
-      <View style={[styles.overlay, styles.position]}>
-        <Badge
-          tone="overlay"
-          isTabular
-          label={t('position', { position: activeIndex + 1, total })}
-        />
-      </View>
+      {total > 1 && (
+        <View style={[styles.overlay, styles.position]}>
+          <Badge
+            tone="overlay"
+            isTabular
+            label={t('position', { position: activeIndex + 1, total })}
+          />
+        </View>
+      )}
     </View>
   );
 }

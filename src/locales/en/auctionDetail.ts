@@ -1,12 +1,12 @@
 export const auctionDetail = {
-  lot: 'Lot {{lotNumber}}',
+  lot: 'Lot\u00a0{{lotNumber}}',
   price: {
     highestBid: 'Highest bid',
     winningBid: 'Winning bid',
     lastBid: 'Last bid',
     basePrice: 'Base price',
     marketValue: 'Market value',
-    noBidsYet: 'No bids yet',
+    bidCount_zero: 'No bids',
     bidCount_one: '{{count}} bid',
     bidCount_other: '{{count}} bids',
     progress: 'Price between base price and market value',
@@ -26,12 +26,6 @@ export const auctionDetail = {
     registrationYear: 'Registered',
     location: 'Location',
     unknown: 'Not given',
-  },
-  fuelTypes: {
-    petrol: 'Petrol',
-    electric: 'Electric',
-    cng: 'CNG',
-    other: 'Other',
   },
   actions: {
     closesIn: 'Closes in',

@@ -8,8 +8,8 @@ export const bidding = {
     rejected: 'Bid not placed',
   },
   subtitle: {
-    highestBid: '{{model}} · highest bid {{amount}}',
-    basePrice: '{{model}} · base price {{amount}}',
+    highestBid: 'Highest bid {{amount}} · {{model}}',
+    basePrice: 'Base price {{amount}} · {{model}}',
   },
   offline: 'Connect to the internet to bid.',
   amount: {

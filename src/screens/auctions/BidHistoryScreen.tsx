@@ -48,8 +48,6 @@ export function BidHistoryScreen({
             message={t('emptyMessage')}
           />
         }
-        // The rows have no control, so a keyboard needs the list to take focus.
-        tabIndex={0}
       />
     </Screen>
   );

@@ -24,8 +24,7 @@ export function InspectionReportScreen({
         title={t('reportTitle')}
         subtitle={vehicle && formatVehicleName(vehicle)}
       />
-      {/* A report can have no control, so a keyboard needs the scroll view to take focus. */}
-      <ScrollContent tabIndex={0}>
+      <ScrollContent>
         <QueryView query={query} skeleton={<ReportSkeleton />}>
           {auction => <InspectionReport auction={auction} />}
         </QueryView>

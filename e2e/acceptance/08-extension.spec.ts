@@ -1,0 +1,33 @@
+import type {
+  AuctionDetail,
+  PageBidHistoryItem,
+} from '../../src/services/generatedApi';
+import { openAuction, submitBid } from '../support/bidding';
+import { expect, test } from '../support/fixtures';
+
+test('acceptance check 8: a bid 60 seconds before the end extends it to 120 seconds', async ({
+  advanceClock,
+  createAuction,
+  createPartner,
+  openApp,
+}) => {
+  const partner = await createPartner();
+  const { id } = await createAuction({ durationSeconds: 3_600 });
+  await advanceClock(3_600 - 60);
+  const page = await openApp(partner);
+  await openAuction(page);
+
+  await submitBid(page, 50_000);
+  await page.getByRole('button', { name: 'Done' }).click();
+
+  await expect(page.getByText('Extended')).toBeVisible();
+  await expect(page.getByRole('timer')).toHaveText(/01:\d\d/);
+  const { endAt } = await partner.api.get<AuctionDetail>(`/auctions/${id}`);
+  const history = await partner.api.get<PageBidHistoryItem>(
+    `/auctions/${id}/bids`,
+  );
+  const remainingTimesMs = history.items.map(
+    ({ placedAt }) => Date.parse(endAt) - Date.parse(placedAt),
+  );
+  expect(remainingTimesMs).toEqual([120_000]);
+});

@@ -1,0 +1,109 @@
+import type { Page } from '@playwright/test';
+
+import type { AuctionDetail } from '../src/services/generatedApi';
+import { placeBid, setProxyBid } from './support/auctions';
+import {
+  confirmBid,
+  dropNextBidResponse,
+  openAuction,
+  openBidSheet,
+  reviewBid,
+  submitBid,
+} from './support/bidding';
+import { expect, test } from './support/fixtures';
+
+async function submitProxyBid(
+  page: Page,
+  maximumAmount: number,
+): Promise<void> {
+  await openBidSheet(page);
+  await page.getByRole('tab', { name: 'Auto-bid' }).click();
+  await reviewBid(page, maximumAmount);
+  await confirmBid(page);
+}
+
+test('a proxy bid keeps the partner ahead of a competing bid', async ({
+  createAuction,
+  createPartner,
+  openApp,
+}) => {
+  const auction = await createAuction();
+  const page = await openApp(await createPartner());
+  await openAuction(page);
+  await submitProxyBid(page, 55_000);
+  await expect(page.getByText('You are leading at ₹50,000.')).toBeVisible();
+
+  await placeBid(await createPartner(), auction, 52_000);
+
+  await expect(page.getByText('You are leading at ₹52,500.')).toBeVisible();
+});
+
+test('the leader changes the maximum of a proxy bid', async ({
+  createAuction,
+  createPartner,
+  openApp,
+}) => {
+  const partner = await createPartner();
+  await setProxyBid(partner, await createAuction(), 55_000);
+  const page = await openApp(partner);
+  await openAuction(page);
+
+  await page.getByRole('button', { name: 'Change auto-bid' }).click();
+  await reviewBid(page, 60_000);
+  await confirmBid(page);
+  await page.getByRole('button', { name: 'Done' }).click();
+
+  await expect(page.getByText('Auto-bid up to ₹60,000')).toBeVisible();
+});
+
+test('stopping a proxy bid keeps the lead and reduces the hold', async ({
+  createAuction,
+  createPartner,
+  openApp,
+}) => {
+  const auction = await createAuction();
+  const partner = await createPartner();
+  await setProxyBid(partner, auction, 60_000);
+  const page = await openApp(partner);
+  await openAuction(page);
+
+  await page.getByRole('button', { name: 'Stop auto-bid' }).click();
+  await page.getByRole('button', { name: 'Stop', exact: true }).click();
+
+  await expect(page.getByText('Auto-bid up to ₹60,000')).toBeHidden();
+  expect(
+    await partner.api.get<AuctionDetail>(`/auctions/${auction.id}`),
+  ).toMatchObject({ myBidStatus: 'leading', myHeldDeposit: 5_000 });
+});
+
+test('the sheet explains a tie with an earlier proxy bid', async ({
+  createAuction,
+  createPartner,
+  openApp,
+}) => {
+  await setProxyBid(await createPartner(), await createAuction(), 55_000);
+  const page = await openApp(await createPartner());
+  await openAuction(page);
+
+  await submitBid(page, 55_000);
+
+  await expect(
+    page.getByText('the earlier of two equal bids leads'),
+  ).toBeVisible();
+});
+
+test('an outbid proxy bid whose response is dropped is reported as placed', async ({
+  createAuction,
+  createPartner,
+  openApp,
+}) => {
+  await setProxyBid(await createPartner(), await createAuction(), 60_000);
+  const page = await openApp(await createPartner());
+  await openAuction(page);
+  await dropNextBidResponse(page);
+
+  await submitProxyBid(page, 55_000);
+
+  await expect(page.getByRole('heading', { name: 'Bid placed' })).toBeVisible();
+  await expect(page.getByText('now leads at ₹55,500')).toBeVisible();
+});

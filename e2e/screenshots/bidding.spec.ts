@@ -1,0 +1,141 @@
+import type { Page, Route } from '@playwright/test';
+
+import type { ErrorCode } from '../../src/services/generatedApi';
+import { placeBid, setProxyBid } from '../support/auctions';
+import {
+  confirmBid,
+  getBidSheet,
+  openAuction,
+  openBidSheet,
+  reviewBid,
+  submitBid,
+} from '../support/bidding';
+import { captureScreen } from '../support/captureScreen';
+import { expect, test } from '../support/fixtures';
+
+const BIDS_URL = /\/auctions\/[^/]+\/bids$/;
+
+async function openSearchResult(page: Page, model: string): Promise<void> {
+  await page.getByPlaceholder('Make, model').fill(model);
+  await openAuction(page, model);
+}
+
+async function captureSheet(
+  page: Page,
+  expectedText: string,
+  name: string,
+): Promise<void> {
+  await expect(getBidSheet(page)).toContainText(expectedText);
+  await captureScreen(page, `bidding/${name}`);
+}
+
+test('single bid', async ({ createAuction, createPartner, openApp }) => {
+  const auction = await createAuction({
+    vehicle: { model: 'Goan 350' },
+    basePrice: 1_18_000,
+  });
+  const page = await openApp(await createPartner());
+  await openSearchResult(page, 'Goan 350');
+  await openBidSheet(page);
+  await captureSheet(page, '₹50,000', 'amount');
+
+  await reviewBid(page, 1_10_000);
+  await captureSheet(page, 'Minimum bid', 'amount-too-low');
+
+  await reviewBid(page, 99_99_999);
+  await captureSheet(page, 'Check this amount', 'confirm-unusually-high');
+
+  await getBidSheet(page).getByRole('button', { name: 'Back' }).click();
+  await reviewBid(page, 1_20_000);
+  await captureSheet(page, 'Confirm your bid', 'confirm');
+
+  await placeBid(await createPartner(), auction, 1_21_000);
+  await captureSheet(page, 'The price has gone up', 'confirm-price-changed');
+
+  await confirmBid(page);
+  await captureSheet(page, 'Bid not placed', 'error-outbid');
+
+  await page.getByRole('button', { name: 'Bid again' }).click();
+  await confirmBid(page);
+  await captureSheet(page, 'Bid accepted', 'accepted');
+});
+
+test('proxy bid', async ({ createAuction, createPartner, openApp }) => {
+  const auction = await createAuction({ vehicle: { model: 'Bullet 500' } });
+  await setProxyBid(await createPartner(), auction, 55_000);
+  const page = await openApp(await createPartner());
+  await openSearchResult(page, 'Bullet 500');
+  await submitBid(page, 52_000);
+  await captureSheet(page, 'Outbid by an auto-bid', 'instantly-outbid');
+
+  await page.getByRole('button', { name: 'Change amount' }).click();
+  await reviewBid(page, 55_000);
+  await confirmBid(page);
+  await captureSheet(page, 'Matched by an auto-bid', 'tied');
+
+  await page.getByRole('button', { name: 'Change amount' }).click();
+  await page.getByRole('tab', { name: 'Auto-bid' }).click();
+  await page.getByRole('radio', { name: '+5,000' }).click();
+  await captureSheet(page, 'Your maximum', 'proxy-amount');
+
+  await page.getByRole('button', { name: 'Review bid' }).click();
+  await captureSheet(page, 'Confirm auto-bid', 'proxy-confirm');
+
+  await confirmBid(page);
+  await captureSheet(page, 'Auto-bid accepted', 'proxy-accepted');
+
+  await page.getByRole('button', { name: 'Done' }).click();
+  await page.getByRole('button', { name: 'Stop auto-bid' }).click();
+  await expect(page.getByText('Stop auto-bid?')).toBeVisible();
+  await captureScreen(page, 'bidding/proxy-stop');
+});
+
+test('insufficient balance', async ({ createPartner, openApp }) => {
+  const page = await openApp(await createPartner({ balance: 8_000 }));
+  await openAuction(page);
+  await submitBid(page, 1_40_000);
+  await captureSheet(
+    page,
+    'Insufficient balance',
+    'error-insufficient_balance',
+  );
+});
+
+test('request without a response', async ({ createPartner, openApp }) => {
+  const page = await openApp(await createPartner());
+  await openAuction(page);
+  await expect(page.getByRole('img', { name: 'The price rose' })).toBeVisible();
+  const pendingRoutes: Route[] = [];
+  await page.route(BIDS_URL, route => pendingRoutes.push(route));
+  await submitBid(page, 1_40_000);
+  await captureSheet(page, 'Confirm your bid', 'submitting');
+
+  await pendingRoutes[0]?.abort();
+  await captureSheet(page, 'Checking your bid', 'checking');
+
+  await Promise.all(pendingRoutes.slice(1).map(route => route.abort()));
+  await captureSheet(page, 'We do not know the result yet', 'unknown');
+});
+
+const ERROR_MESSAGES: Partial<Record<ErrorCode, string>> = {
+  too_low: 'Minimum bid ₹1,40,500',
+  closed: 'This auction has closed.',
+  already_leading: 'You are already leading',
+  not_verified: 'Only verified trade partners can do this.',
+  deletion_pending: 'Cancel your deletion request to bid again.',
+};
+
+for (const [code, message] of Object.entries(ERROR_MESSAGES)) {
+  test(`${code} error`, async ({ createPartner, openApp }) => {
+    const page = await openApp(await createPartner());
+    await openAuction(page);
+    await page.route(BIDS_URL, route =>
+      route.fulfill({
+        status: 409,
+        json: { code, message, details: { minimumBid: 1_40_500 } },
+      }),
+    );
+    await submitBid(page, 1_40_000);
+    await captureSheet(page, message, `error-${code}`);
+  });
+}
