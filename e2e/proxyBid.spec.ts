@@ -68,7 +68,7 @@ test('stopping a proxy bid keeps the lead and reduces the hold', async ({
   await openAuction(page);
 
   await page.getByRole('button', { name: 'Stop auto-bid' }).click();
-  await page.getByRole('button', { name: 'Stop', exact: true }).click();
+  await page.getByRole('button', { name: 'Yes, stop' }).click();
 
   await expect(page.getByText('Auto-bid up to ₹60,000')).toBeHidden();
   expect(

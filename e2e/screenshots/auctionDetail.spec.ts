@@ -6,10 +6,12 @@ import {
   AUCTION_DETAIL_URL,
   overrideAuctionDetail,
 } from '../support/auctionOverrides';
-import { openAuction } from '../support/bidding';
+import { openAuction, openSearchResult } from '../support/bidding';
 import { captureScreen } from '../support/captureScreen';
 import { test as baseTest, expect } from '../support/fixtures';
 import { failRequests } from '../support/network';
+
+const SEEDED_MODEL = 'Apache RTR 160';
 
 const test = baseTest.extend({
   page: async ({ api, openApp }, provide) =>
@@ -110,7 +112,7 @@ for (const { name, endsInSeconds, fields } of END_STATES) {
         Date.parse(serverTime) + endsInSeconds * 1000,
       ).toISOString(),
     }));
-    await openAuction(page);
+    await openSearchResult(page, SEEDED_MODEL);
     await captureScreen(page, `auction-detail/${name}`);
   });
 }
@@ -132,9 +134,8 @@ test('long names, large amounts and a failed photo', async ({ page }) => {
       media: vehicle.media.map(item => ({ ...item, thumbUrl: '/missing.jpg' })),
     },
   }));
-  await openAuction(page);
+  await openSearchResult(page, SEEDED_MODEL);
   await captureScreen(page, 'auction-detail/long-content');
-  await page.getByText('Registered').scrollIntoViewIfNeeded();
   await page
     .getByRole('heading', { name: 'Documents' })
     .scrollIntoViewIfNeeded();
@@ -144,7 +145,7 @@ test('long names, large amounts and a failed photo', async ({ page }) => {
 test('operator view', async ({ openApp, operator }) => {
   const page = await openApp(operator);
   await page.getByRole('tab', { name: 'Auctions' }).click();
-  await openAuction(page);
+  await openSearchResult(page, SEEDED_MODEL);
   await captureScreen(page, 'auction-detail/operator');
 });
 

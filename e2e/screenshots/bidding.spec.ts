@@ -5,20 +5,16 @@ import { placeBid, setProxyBid } from '../support/auctions';
 import {
   confirmBid,
   getBidSheet,
-  openAuction,
   openBidSheet,
+  openSearchResult,
   reviewBid,
   submitBid,
 } from '../support/bidding';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 
+const SEEDED_MODEL = 'Apache RTR 160';
 const BIDS_URL = /\/auctions\/[^/]+\/bids$/;
-
-async function openSearchResult(page: Page, model: string): Promise<void> {
-  await page.getByPlaceholder('Make, model').fill(model);
-  await openAuction(page, model);
-}
 
 async function captureSheet(
   page: Page,
@@ -91,9 +87,9 @@ test('proxy bid', async ({ createAuction, createPartner, openApp }) => {
 });
 
 test('insufficient balance', async ({ createPartner, openApp }) => {
-  const page = await openApp(await createPartner({ balance: 8_000 }));
-  await openAuction(page);
-  await submitBid(page, 1_40_000);
+  const page = await openApp(await createPartner({ balance: 3_000 }));
+  await openSearchResult(page, SEEDED_MODEL);
+  await submitBid(page, 70_000);
   await captureSheet(
     page,
     'Insufficient balance',
@@ -103,11 +99,11 @@ test('insufficient balance', async ({ createPartner, openApp }) => {
 
 test('request without a response', async ({ createPartner, openApp }) => {
   const page = await openApp(await createPartner());
-  await openAuction(page);
+  await openSearchResult(page, SEEDED_MODEL);
   await expect(page.getByRole('img', { name: 'The price rose' })).toBeVisible();
   const pendingRoutes: Route[] = [];
   await page.route(BIDS_URL, route => pendingRoutes.push(route));
-  await submitBid(page, 1_40_000);
+  await submitBid(page, 70_000);
   await captureSheet(page, 'Confirm your bid', 'submitting');
 
   await pendingRoutes[0]?.abort();
@@ -118,7 +114,7 @@ test('request without a response', async ({ createPartner, openApp }) => {
 });
 
 const ERROR_MESSAGES: Partial<Record<ErrorCode, string>> = {
-  too_low: 'Minimum bid ₹1,40,500',
+  too_low: 'Minimum bid ₹70,500',
   closed: 'This auction has closed.',
   already_leading: 'You are already leading',
   not_verified: 'Only verified trade partners can do this.',
@@ -128,14 +124,14 @@ const ERROR_MESSAGES: Partial<Record<ErrorCode, string>> = {
 for (const [code, message] of Object.entries(ERROR_MESSAGES)) {
   test(`${code} error`, async ({ createPartner, openApp }) => {
     const page = await openApp(await createPartner());
-    await openAuction(page);
+    await openSearchResult(page, SEEDED_MODEL);
     await page.route(BIDS_URL, route =>
       route.fulfill({
         status: 409,
-        json: { code, message, details: { minimumBid: 1_40_500 } },
+        json: { code, message, details: { minimumBid: 70_500 } },
       }),
     );
-    await submitBid(page, 1_40_000);
+    await submitBid(page, 70_000);
     await captureSheet(page, message, `error-${code}`);
   });
 }

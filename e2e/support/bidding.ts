@@ -11,6 +11,16 @@ export async function openAuction(
   await page.getByRole('heading', { name: 'Condition' }).waitFor();
 }
 
+export async function openSearchResult(
+  page: Page,
+  model: string,
+): Promise<void> {
+  const searchResponse = page.waitForResponse(/[?&]search=[^&]/);
+  await page.getByPlaceholder('Make, model').fill(model);
+  await searchResponse;
+  await openAuction(page, model);
+}
+
 export function getBidSheet(page: Page): Locator {
   return page.getByRole('dialog');
 }

@@ -61,7 +61,7 @@ function useResultActions({
   }
 
   function openAddFunds(amount: number | undefined): void {
-    onClose();
+    flow.editOffer();
     navigation.navigate('AddFunds', { amount, returnAuctionId: auction.id });
   }
 

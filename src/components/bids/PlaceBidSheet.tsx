@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import type { AuctionDetail } from '../../services/generatedApi';
@@ -17,13 +18,14 @@ export function PlaceBidSheet({
   mode,
   onClose,
 }: PlaceBidSheetProps): ReactElement {
-  const isVisible = mode !== null;
-  const [wasVisible, setWasVisible] = useState(isVisible);
+  const isScreenFocused = useIsFocused();
+  const isOpen = mode !== null;
+  const [wasOpen, setWasOpen] = useState(isOpen);
   const [openCount, setOpenCount] = useState(0);
 
-  if (isVisible !== wasVisible) {
-    setWasVisible(isVisible);
-    setOpenCount(isVisible ? openCount + 1 : openCount);
+  if (isOpen !== wasOpen) {
+    setWasOpen(isOpen);
+    setOpenCount(isOpen ? openCount + 1 : openCount);
   }
 
   return (
@@ -31,7 +33,8 @@ export function PlaceBidSheet({
       key={openCount}
       auction={auction}
       initialMode={mode ?? 'single'}
-      isVisible={isVisible}
+      // A Modal would cover a screen that is pushed above this one.
+      isVisible={isOpen && isScreenFocused}
       onClose={onClose}
     />
   );

@@ -78,7 +78,7 @@ function ActiveProxyBid({
         message={t('stopMessage', {
           amount: formatRupees(auction.highestBid ?? auction.basePrice),
         })}
-        confirmLabel={t('stop')}
+        confirmLabel={t('confirmStop')}
         cancelLabel={t('keep')}
         isLoading={isLoading}
         error={error ? getErrorMessage(error) : undefined}

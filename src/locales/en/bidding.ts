@@ -124,6 +124,7 @@ export const bidding = {
     stopTitle: 'Stop auto-bid?',
     stopMessage:
       'Your leading bid of {{amount}} stands, but we will not raise it if another dealer bids.',
+    confirmStop: 'Yes, stop',
     keep: 'Keep auto-bid',
   },
 } as const;

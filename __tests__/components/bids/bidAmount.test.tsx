@@ -1,0 +1,129 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  AUCTION_ROUTE,
+  BID_ROUTE,
+  buildAuctionWithBid,
+  buildLeadingAuction,
+  reviewAndConfirmBid,
+  reviewBid,
+} from '../../support/auctionDetail';
+import { renderBidSheet } from '../../support/renderBidSheet';
+import { advanceTime } from '../../support/timers';
+import { pressButton, pressRadio, typeText } from '../../support/userActions';
+
+describe('amount step', () => {
+  it('starts at the minimum next bid', async () => {
+    await renderBidSheet(buildAuctionWithBid(51_000));
+
+    expect(screen.getByLabelText('Bid amount')).toHaveDisplayValue('₹51,500');
+    expect(screen.getByText('Minimum next bid ₹51,500')).toBeOnTheScreen();
+  });
+
+  it('shows the deposit and the available balance', async () => {
+    await renderBidSheet();
+
+    await typeText('Bid amount', '60001');
+
+    expect(screen.getByText('₹6,001')).toBeOnTheScreen();
+    expect(screen.getByText('₹50,000')).toBeOnTheScreen();
+  });
+
+  it('adds a quick increment to the minimum', async () => {
+    await renderBidSheet();
+
+    await pressRadio('+2,000');
+
+    expect(screen.getByLabelText('Bid amount')).toHaveDisplayValue('₹52,000');
+  });
+
+  it("steps by the auction's increment", async () => {
+    await renderBidSheet();
+
+    await pressButton('Increase by ₹500');
+
+    expect(screen.getByLabelText('Bid amount')).toHaveDisplayValue('₹50,500');
+  });
+
+  it.each([
+    ['49,000', 'Minimum bid ₹50,000'],
+    ['52,000.50', /whole rupees/],
+    ['1,00,00,001', /₹1,00,00,000/],
+  ])('keeps %s in the field and shows its error', async (text, error) => {
+    await renderBidSheet();
+    await typeText('Bid amount', text);
+
+    await pressButton('Review bid');
+
+    expect(screen.getByText(error)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Bid amount')).toHaveDisplayValue(`₹${text}`);
+  });
+
+  it('keeps the amount when the price passes it', async () => {
+    const fakeApi = await renderBidSheet();
+    fakeApi.setResponse(AUCTION_ROUTE, buildAuctionWithBid(52_000));
+
+    await advanceTime(3_000);
+
+    expect(screen.getByLabelText('Bid amount')).toHaveDisplayValue('₹50,000');
+    expect(screen.getByText('Minimum bid ₹52,500')).toBeOnTheScreen();
+  });
+
+  it('tells the leader that a single bid is not needed', async () => {
+    await renderBidSheet(buildLeadingAuction());
+
+    expect(screen.getByText('You are already leading')).toBeOnTheScreen();
+  });
+});
+
+describe('confirm step', () => {
+  it('spells the amount and compares it with the market value', async () => {
+    await renderBidSheet();
+
+    await reviewBid();
+
+    expect(screen.getByText('Fifty thousand rupees')).toBeOnTheScreen();
+    expect(screen.getByText('29% below market value')).toBeOnTheScreen();
+  });
+
+  it('warns about an amount with an extra zero', async () => {
+    await renderBidSheet();
+    await typeText('Bid amount', '500000');
+
+    await reviewBid();
+
+    expect(screen.getByText('Check this amount')).toBeOnTheScreen();
+  });
+
+  it('submits the reviewed amount after a price change', async () => {
+    const fakeApi = await renderBidSheet();
+    await reviewBid();
+    fakeApi.setResponse(AUCTION_ROUTE, buildAuctionWithBid(52_000));
+    await advanceTime(3_000);
+
+    await pressButton('Confirm ₹50,000');
+
+    expect(fakeApi.getRequests(BID_ROUTE)).toMatchObject([
+      { body: { amount: 50_000 } },
+    ]);
+  });
+
+  it('ignores the second tap of a double tap on Review bid', async () => {
+    const fakeApi = await renderBidSheet();
+    await pressButton('Review bid');
+
+    await pressButton('Confirm ₹50,000');
+
+    expect(fakeApi.getRequests(BID_ROUTE)).toHaveLength(0);
+  });
+
+  it('ignores a second tap on Confirm while the request is pending', async () => {
+    const fakeApi = await renderBidSheet();
+    fakeApi.deferResponse(BID_ROUTE);
+    await reviewAndConfirmBid();
+
+    await pressButton('Confirm ₹50,000');
+
+    expect(fakeApi.getRequests(BID_ROUTE)).toHaveLength(1);
+  });
+});
