@@ -76,7 +76,7 @@ export const api = pagedApi.enhanceEndpoints({
     partners: { providesTags: ['Partners'] },
     verifyPartner: { invalidatesTags: ['Partners'] },
     rejectPartner: { invalidatesTags: ['Partners'] },
-    suspendPartner: { invalidatesTags: ['Partners'] },
+    suspendPartner: { invalidatesTags: ['Partners', 'OperatorRequests'] },
     reinstatePartner: { invalidatesTags: ['Partners'] },
     correctPartnerEmail: { invalidatesTags: ['Partners'] },
 
