@@ -1,0 +1,128 @@
+import type {
+  PagePostponedDeletion,
+  SaleDetail,
+  TopUpDetail,
+  WalletSummary,
+} from '../src/services/generatedApi';
+import { placeBid } from './support/auctions';
+import { expect, test } from './support/fixtures';
+import {
+  getQueueCard,
+  openRequests,
+  pressCardButton,
+  submitDialog,
+} from './support/operatorQueues';
+import { BANK_ACCOUNT } from './support/wallet';
+
+const SECONDS_PER_HOUR = 3_600;
+const SECONDS_PER_WEEK = 604_800;
+
+test('an operator completes a withdrawal with its UTR', async ({
+  createPartner,
+  operator,
+  openApp,
+}) => {
+  const partner = await createPartner({ businessName: 'Godavari Bikes' });
+  await partner.api.post('/withdrawals', { ...BANK_ACCOUNT, amount: 20_000 });
+  const page = await openApp(operator);
+
+  await openRequests(page, 'Withdrawals');
+  await pressCardButton(page, 'Godavari Bikes', 'Complete');
+  await submitDialog(page, 'Mark as sent', { UTR: '7001 2345 6789' });
+
+  await expect(page.getByText('Withdrawal completed')).toBeVisible();
+  await expect(getQueueCard(page, 'Godavari Bikes')).toBeHidden();
+  const wallet = await partner.api.get<WalletSummary>('/wallet');
+  expect(wallet.transactions[0]).toMatchObject({
+    type: 'withdrawal',
+    status: 'success',
+    bankReference: '700123456789',
+  });
+});
+
+test('an operator advances a sale from payment due to collected', async ({
+  createPartner,
+  createAuction,
+  advanceClock,
+  operator,
+  openApp,
+}) => {
+  const partner = await createPartner({ businessName: 'Krishna Riders' });
+  const auction = await createAuction();
+  await placeBid(partner, auction, 50_000);
+  await advanceClock(SECONDS_PER_HOUR);
+  const page = await openApp(operator);
+
+  await openRequests(page, 'Sales');
+  await pressCardButton(page, 'Krishna Riders', 'Mark paid');
+  await submitDialog(page, 'Record payment');
+  await pressCardButton(page, 'Krishna Riders', 'Mark collected');
+  await submitDialog(page, 'Record handover');
+
+  await expect(page.getByText('Sale marked as collected')).toBeVisible();
+  const sale = await partner.api.get<SaleDetail>(`/sales/${auction.id}`);
+  expect(sale.status).toBe('collected');
+});
+
+test('a refund conflicts with a payment that another operator has just recorded', async ({
+  createPartner,
+  createAuction,
+  advanceClock,
+  operator,
+  openApp,
+}) => {
+  const partner = await createPartner({ businessName: 'Tapti Traders' });
+  const auction = await createAuction();
+  await placeBid(partner, auction, 50_000);
+  await advanceClock(SECONDS_PER_HOUR);
+  const page = await openApp(operator);
+  await openRequests(page, 'Sales');
+  await pressCardButton(page, 'Tapti Traders', 'Refund');
+
+  await operator.api.post(`/sales/${auction.id}/status`, { status: 'paid' });
+  await submitDialog(page, 'Refund deposit');
+
+  await expect(
+    page.getByText('An operator has already changed this'),
+  ).toBeVisible();
+  const sale = await partner.api.get<SaleDetail>(`/sales/${auction.id}`);
+  expect(sale.status).toBe('paid');
+});
+
+test('an operator pays out the balance that postpones a deletion', async ({
+  api,
+  createPartner,
+  advanceClock,
+  operator,
+  openApp,
+}) => {
+  const businessName = 'Chambal Cycles';
+  const partner = await createPartner({ businessName, balance: 0 });
+  const topUp = await partner.api.post<TopUpDetail>('/top-ups', {
+    amount: 5_000,
+  });
+  await partner.api.post('/deletion-requests');
+  await api.post(`/dev/payments/${topUp.id}/confirm`);
+  await advanceClock(SECONDS_PER_WEEK);
+  const page = await openApp(operator);
+
+  await openRequests(page, 'Deletions');
+  await pressCardButton(page, businessName, 'Suspend');
+  await submitDialog(page, 'Suspend partner', {
+    Reason: 'Closing the account',
+  });
+  await pressCardButton(page, businessName, 'File withdrawal');
+  await submitDialog(page, 'Withdraw balance', {
+    'Account holder': BANK_ACCOUNT.accountHolder,
+    'Account number': BANK_ACCOUNT.accountNumber,
+    IFSC: BANK_ACCOUNT.ifsc,
+  });
+  await pressCardButton(page, businessName, 'Open withdrawals');
+  await pressCardButton(page, businessName, 'Complete');
+  await submitDialog(page, 'Mark as sent', { UTR: '700987654321' });
+  await expect(page.getByText('Withdrawal completed')).toBeVisible();
+
+  const deletions =
+    await operator.api.get<PagePostponedDeletion>('/deletion-requests');
+  expect(deletions.items.map(item => item.partnerId)).not.toContain(partner.id);
+});
