@@ -60,7 +60,7 @@ export const listing = {
     phone: 'Phone',
     email: 'E-mail',
     erasedWinner: 'Account deleted',
-    call: 'Call winner',
+    call: 'Call',
     callLabel: 'Call {{name}}',
     edit: 'Edit',
     editLabel: 'Edit {{name}}',
