@@ -81,7 +81,10 @@ async def test_request_gets_503_while_the_database_is_down(partner, faults, meth
     assert get_error(response) == UNAVAILABLE
 
 
-async def test_log_states_the_cause_of_a_503(partner, faults, caplog):
+async def test_log_states_the_cause_of_a_503(market, partner, faults, caplog):
+    # With empty pools the cause is the refused connection, and never a terminated one.
+    await market.context.database.close()
+
     async with faults.refuse_connections():
         await partner.get("/auctions")
 
