@@ -1,5 +1,5 @@
 /** A bid in this period before endAt extends the auction. */
-export const EXTENSION_WINDOW_MS = 120_000;
+const EXTENSION_WINDOW_MS = 120_000;
 
 export interface AuctionTiming {
   status: 'scheduled' | 'live' | 'closed' | 'cancelled';
