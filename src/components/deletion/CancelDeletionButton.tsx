@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,39 +8,34 @@ import { toastShown } from '../../store/toastsSlice';
 import { ErrorBanner } from '../common/ErrorBanner';
 import { Button } from '../ui/Button';
 
-interface CancelDeletionButtonProps {
-  isProfileFetching: boolean;
-}
-
-export function CancelDeletionButton({
-  isProfileFetching,
-}: CancelDeletionButtonProps): ReactElement {
+export function CancelDeletionButton(): ReactElement {
   const { t } = useTranslation('deletion');
   const dispatch = useAppDispatch();
-  const [cancelDeletion, { error, isLoading, isSuccess }] =
+  const navigation = useNavigation();
+  const [cancelDeletion, { error, isLoading }] =
     api.useCancelDeletionMutation();
 
   async function handlePress(): Promise<void> {
     const result = await cancelDeletion();
-    if (!result.error) {
-      dispatch(
-        toastShown({
-          tone: 'positive',
-          title: t('cancelledTitle'),
-          message: t('cancelledMessage'),
-        }),
-      );
+    if (result.error) {
+      return;
+    }
+    dispatch(
+      toastShown({
+        tone: 'positive',
+        title: t('cancelledTitle'),
+        message: t('cancelledMessage'),
+      }),
+    );
+    if (navigation.isFocused()) {
+      navigation.goBack();
     }
   }
 
   return (
     <>
       <ErrorBanner error={error} />
-      <Button
-        label={t('cancel')}
-        isLoading={isLoading || (isSuccess && isProfileFetching)}
-        onPress={handlePress}
-      />
+      <Button label={t('cancel')} isLoading={isLoading} onPress={handlePress} />
     </>
   );
 }

@@ -6,16 +6,12 @@ import { Button } from '../ui/Button';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { DeletionErrorBanner } from './DeletionErrorBanner';
 
-interface RequestDeletionButtonProps {
-  isProfileFetching: boolean;
-}
-
-export function RequestDeletionButton({
-  isProfileFetching,
-}: RequestDeletionButtonProps): ReactElement {
+export function RequestDeletionButton(): ReactElement {
   const { t } = useTranslation('deletion');
   const [requestDeletion, { error, isLoading, isSuccess, reset }] =
     api.useRequestDeletionMutation();
+  // The screen shows the removal date only after the profile has been refetched.
+  const { isFetching: isProfileFetching } = api.useGetMeQuery();
   const [isDialogVisible, setIsDialogVisible] = useState(false);
 
   async function confirmDeletion(): Promise<void> {

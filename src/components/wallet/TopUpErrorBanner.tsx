@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getResponseError } from '../../services/apiError';
@@ -12,11 +12,20 @@ interface TopUpErrorBannerProps {
 
 export function TopUpErrorBanner({
   error,
-}: TopUpErrorBannerProps): ReactElement {
+}: TopUpErrorBannerProps): ReactElement | null {
   const { t } = useTranslation('wallet');
   const navigation = useNavigation();
+  const [handledError, setHandledError] = useState<unknown>();
   const responseError = getResponseError(error);
 
+  function openDeletionRequest(): void {
+    setHandledError(error);
+    navigation.navigate('DataDeletion');
+  }
+
+  if (error === handledError) {
+    return null;
+  }
   if (responseError?.code !== 'deletion_pending') {
     return <ErrorBanner error={error} />;
   }
@@ -27,7 +36,7 @@ export function TopUpErrorBanner({
       actions={[
         {
           label: t('addFunds.viewDeletionRequest'),
-          onPress: () => navigation.navigate('DataDeletion'),
+          onPress: openDeletionRequest,
         },
       ]}
     />

@@ -11,13 +11,10 @@ import { BottomBar } from '../../components/ui/BottomBar';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollContent } from '../../components/ui/ScrollContent';
 import { useCurrentPartner } from '../../hooks/useCurrentPartner';
-import { api } from '../../services/api';
 
 export function DataDeletionScreen(): ReactElement {
   const { t } = useTranslation('deletion');
   const { removalAt } = useCurrentPartner();
-  // A request or a cancellation shows only after the profile has been refetched.
-  const { isFetching } = api.useGetMeQuery();
 
   return (
     <Screen>
@@ -36,9 +33,9 @@ export function DataDeletionScreen(): ReactElement {
       </ScrollContent>
       <BottomBar>
         {removalAt === null ? (
-          <RequestDeletionButton isProfileFetching={isFetching} />
+          <RequestDeletionButton />
         ) : (
-          <CancelDeletionButton isProfileFetching={isFetching} />
+          <CancelDeletionButton />
         )}
       </BottomBar>
     </Screen>
