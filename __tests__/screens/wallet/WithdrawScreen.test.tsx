@@ -101,7 +101,7 @@ describe('form', () => {
 
     await pressButton('Back');
     expect(getCurrentRoute().name).toBe('Withdraw');
-    await pressButton('Leave');
+    await pressButton('Discard');
 
     expect(getCurrentRoute().name).toBe('Wallet');
   });

@@ -30,7 +30,7 @@ export function BalanceCard({ wallet }: BalanceCardProps): ReactElement {
         amount={wallet.available}
         isPrimary
       />
-      <Row wrap style={styles.breakdown}>
+      <Row gap="xxl" wrap>
         <BalanceAmount
           label={t('balance.held', { count: wallet.leadingBidCount })}
           amount={wallet.held}
@@ -76,10 +76,16 @@ function BalanceAmount({
   amount,
   isPrimary = false,
 }: BalanceAmountProps): ReactElement {
+  const styles = useStyles();
   const amountText = formatRupees(amount);
 
   return (
-    <View accessible role="group" aria-label={`${label} ${amountText}`}>
+    <View
+      accessible
+      role="group"
+      aria-label={`${label} ${amountText}`}
+      style={styles.amount}
+    >
       <Text variant={isPrimary ? 'small' : 'caption'} tone="onFillMuted">
         {label}
       </Text>
@@ -112,6 +118,6 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     backgroundColor: colors.onFillTint,
     opacity: 0.7,
   },
-  breakdown: { columnGap: spacing.xxxl, rowGap: spacing.sm },
+  amount: { minWidth: 88 },
   button: { flexGrow: 1 },
 }));

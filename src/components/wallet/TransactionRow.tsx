@@ -22,6 +22,7 @@ import {
 const STATUS_TONES = { pending: 'caution', failed: 'negative' } as const;
 /** The width of IconRow's icon and gap. */
 const TEXT_INDENT = 52;
+const NO_BREAK_SPACE = '\u00A0';
 
 interface TransactionRowProps {
   transaction: TransactionItem;
@@ -34,7 +35,7 @@ export function TransactionRow({
   const navigation = useNavigation();
   const { type, status, auction, refId } = transaction;
   const { icon, tone } = TRANSACTION_APPEARANCE[type];
-  const time = formatTime(transaction.createdAt);
+  const time = formatTime(transaction.createdAt).replace(' ', NO_BREAK_SPACE);
   const note = getTransactionNote(transaction);
 
   const summary = (

@@ -10,6 +10,7 @@ import type { BankAccount, WalletSummary } from '../../services/generatedApi';
 import { formatRupees } from '../../utils/formatNumber';
 import { formatPhone } from '../../utils/text';
 import { ErrorBanner } from '../common/ErrorBanner';
+import { UnsavedChangesGuard } from '../common/UnsavedChangesGuard';
 import { BottomBar } from '../ui/BottomBar';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -23,7 +24,6 @@ import { PendingWithdrawalBanner } from './PendingWithdrawalBanner';
 import { useWithdrawalForm } from './useWithdrawalForm';
 import { WithdrawalAmountCard } from './WithdrawalAmountCard';
 import { WithdrawalDialog } from './WithdrawalDialog';
-import { WithdrawalExitGuard } from './WithdrawalExitGuard';
 
 interface WithdrawalFormProps {
   wallet: WalletSummary;
@@ -97,7 +97,9 @@ export function WithdrawalForm({
           onCancel={withdrawal.closeDialog}
         />
       )}
-      <WithdrawalExitGuard isEnabled={isAccountEdited && step === 'editing'} />
+      <UnsavedChangesGuard
+        hasUnsavedChanges={isAccountEdited && step === 'editing'}
+      />
     </FormProvider>
   );
 }

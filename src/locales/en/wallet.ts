@@ -35,9 +35,9 @@ export const wallet = {
     },
     statuses: { pending: 'Pending', failed: 'Failed', declined: 'Declined' },
     bankReference: 'UTR {{reference}}',
-    pendingWithdrawal: 'Our team will send this to your bank.',
+    pendingWithdrawal: 'Our team will send it soon.',
     emptyTitle: 'No transactions yet',
-    emptyMessage: 'Add funds to start bidding. This is how your money is used:',
+    emptyMessage: 'Add funds to start bidding. Here is how it works.',
   },
   depositGuide: {
     holdTitle: 'You bid',
@@ -54,7 +54,7 @@ export const wallet = {
     failedTitle: 'Top-up of {{amount}} failed',
     tryAgain: 'Try again',
     pendingTitle: 'Top-up of {{amount}} is pending',
-    pendingMessage: 'If you have paid, we will add it once it is confirmed.',
+    pendingMessage: 'We will add it once your payment is confirmed.',
     awaitingOperatorMessage:
       'Our team is checking your transfer. You will get an alert when it is added.',
     openCheckout: 'Open payment page',
@@ -123,10 +123,6 @@ export const wallet = {
     viewWallet: 'View wallet',
     requestedTitle: 'Withdrawal of {{amount}} requested',
     requestedMessage: 'You will get an alert when it is sent to your bank.',
-    discardTitle: 'Leave without withdrawing?',
-    discardMessage: 'The bank details that you typed will not be saved.',
-    discard: 'Leave',
-    keepEditing: 'Keep editing',
   },
   withdrawalDialog: {
     ifsc: 'IFSC {{ifsc}}',

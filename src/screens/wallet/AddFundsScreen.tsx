@@ -7,19 +7,14 @@ import { AmountInput } from '../../components/ui/AmountInput';
 import { BottomBar } from '../../components/ui/BottomBar';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
-import { Chip } from '../../components/ui/Chip';
-import { ChipGroup } from '../../components/ui/ChipGroup';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollContent } from '../../components/ui/ScrollContent';
 import { Text } from '../../components/ui/Text';
 import { TopUpErrorBanner } from '../../components/wallet/TopUpErrorBanner';
+import { TopUpPresets } from '../../components/wallet/TopUpPresets';
 import { TopUpPreview } from '../../components/wallet/TopUpPreview';
 import { useTopUpForm } from '../../components/wallet/useTopUpForm';
-import {
-  MAXIMUM_TOP_UP,
-  MINIMUM_TOP_UP,
-  TOP_UP_PRESETS,
-} from '../../config/topUps';
+import { MAXIMUM_TOP_UP, MINIMUM_TOP_UP } from '../../config/topUps';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import type { RootScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme/tokens';
@@ -49,17 +44,10 @@ export function AddFundsScreen({
             error={form.amountError}
             onChangeText={form.setAmountText}
           />
-          <ChipGroup label={t('addFunds.presets')}>
-            {TOP_UP_PRESETS.map(preset => (
-              <Chip
-                key={preset}
-                grow
-                label={formatRupees(preset)}
-                isSelected={preset === amount}
-                onPress={() => form.setAmountText(groupDigits(preset))}
-              />
-            ))}
-          </ChipGroup>
+          <TopUpPresets
+            selectedAmount={amount}
+            onSelect={preset => form.setAmountText(groupDigits(preset))}
+          />
         </Card>
         <TopUpPreview amount={amount} />
       </ScrollContent>

@@ -23,6 +23,8 @@ export function WalletScreen(): ReactElement {
       <TabHeader title={t('tabs.Wallet')} />
       {wallet ? (
         <TransactionList
+          // Resets the scroll position, so that the banner of a new top-up is in view.
+          key={wallet.latestTopUp?.id}
           query={transactionsQuery}
           depositRule={wallet.depositRule}
           onRefresh={refetchAll}

@@ -64,8 +64,7 @@ function WithdrawalContent(): ReactElement {
         skeleton={
           <>
             <Skeleton height={180} radius="card" />
-            <Skeleton width={120} height={20} />
-            <Skeleton height={296} radius="card" />
+            <Skeleton height={372} radius="card" />
           </>
         }
       />
