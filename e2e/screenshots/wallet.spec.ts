@@ -97,7 +97,6 @@ test('Wallet with large amounts and withdrawals', async ({
 
 test('Wallet loading, then failing', async ({ createPartner, openApp }) => {
   const page = await openApp(await createPartner());
-  await page.emulateMedia({ reducedMotion: 'reduce' });
   await stallRequests(page, '/wallet');
   await page.reload();
   await openWallet(page);
