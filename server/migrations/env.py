@@ -19,7 +19,7 @@ def run_migrations(connection: Connection) -> None:
 
 async def connect_and_migrate() -> None:
     database_url = context.config.attributes.get("database_url") or DatabaseSettings().database_url
-    engine = create_engine(database_url)
+    engine = create_engine(database_url, command_timeout=None)
     try:
         async with engine.connect() as connection:
             await connection.run_sync(run_migrations)

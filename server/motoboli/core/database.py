@@ -14,25 +14,39 @@ from sqlalchemy.ext.asyncio import (
 from motoboli.core.errors import DatabaseUnavailableError
 
 CONNECT_TIMEOUT_SECONDS = 5
+COMMAND_TIMEOUT_SECONDS = 60
 POOL_TIMEOUT_SECONDS = 10
 WRITE_POOL_SIZE = 10
 READ_POOL_SIZE = 6
+# JIT compilation takes longer than any of our queries.
+SERVER_SETTINGS = {"jit": "off"}
 CONNECTION_ERRORS = (OSError, asyncpg.PostgresError, asyncpg.InterfaceError)
 
 
-async def open_connection(database_url: str) -> asyncpg.Connection:
+async def open_connection(
+    database_url: str, command_timeout: float | None = None
+) -> asyncpg.Connection:
     try:
-        return await asyncpg.connect(database_url, timeout=CONNECT_TIMEOUT_SECONDS)
+        return await asyncpg.connect(
+            database_url,
+            timeout=CONNECT_TIMEOUT_SECONDS,
+            command_timeout=command_timeout,
+            server_settings=SERVER_SETTINGS,
+        )
     except CONNECTION_ERRORS as error:
         raise DatabaseUnavailableError from error
 
 
 def create_engine(
-    database_url: str, *, pool_size: int = 1, isolation_level: str = "READ COMMITTED"
+    database_url: str,
+    *,
+    pool_size: int = 1,
+    isolation_level: str = "READ COMMITTED",
+    command_timeout: float | None = COMMAND_TIMEOUT_SECONDS,
 ) -> AsyncEngine:
     engine = create_async_engine(
         "postgresql+asyncpg://",
-        async_creator=lambda: open_connection(database_url),
+        async_creator=lambda: open_connection(database_url, command_timeout),
         isolation_level=isolation_level,
         pool_size=pool_size,
         max_overflow=0,
@@ -82,7 +96,7 @@ def _replace_closed_connection(connection: AdaptedConnection, *_pool_records: ob
 def _translate_connection_errors() -> Iterator[None]:
     try:
         yield
-    except (exc.TimeoutError, ConnectionError) as error:
+    except (exc.TimeoutError, TimeoutError, ConnectionError) as error:
         raise DatabaseUnavailableError from error
     except exc.DBAPIError as error:
         if error.connection_invalidated:
