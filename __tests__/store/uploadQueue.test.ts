@@ -1,6 +1,7 @@
 import type { LocalMedia } from '../../src/device/types';
 import { NEW_DRAFT_ID } from '../../src/services/listing/listingDraft';
 import { toVehicleValues } from '../../src/services/listing/vehicleForm';
+import { networkChanged } from '../../src/store/connectivitySlice';
 import { draftEdited } from '../../src/store/listingDraftsSlice';
 import { selectToasts } from '../../src/store/toastsSlice';
 import {
@@ -117,6 +118,20 @@ it.each([
     expect(getStatuses()).toEqual([expectedStatus]);
   },
 );
+
+it('holds a file while offline and sends it after reconnection', async () => {
+  const { store, fakeApi, queueFile, getStatuses } = await createQueue();
+  fakeApi.isReachable = false;
+  store.dispatch(networkChanged(false));
+  await queueFile();
+
+  fakeApi.isReachable = true;
+  store.dispatch(networkChanged(true));
+  await flushUpdates();
+
+  expect(fakeApi.getRequests(UPLOAD_ROUTE)).toHaveLength(1);
+  expect(getStatuses()).toEqual([]);
+});
 
 it('resumes an interrupted upload after a restart', async () => {
   const { device, fakeApi, queueFile } = await createQueue();

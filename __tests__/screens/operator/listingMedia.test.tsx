@@ -22,6 +22,15 @@ it('shows the progress of an upload', async () => {
   expect(screen.getByText('64%')).toBeOnTheScreen();
 });
 
+it('uploads a photo that is taken with the camera', async () => {
+  const { fakeApi } = await openMediaStep();
+  await pressButton('Add photos from the camera');
+
+  await pressButton('Take photo');
+
+  expect(fakeApi.getRequests(UPLOAD_ROUTE)).toHaveLength(1);
+});
+
 it('uploads a failed photo when it is tapped', async () => {
   const { device, fakeApi } = await openMediaStep();
   fakeApi.setConnectionError(UPLOAD_ROUTE);

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import {
   useController,
   type Control,
@@ -27,6 +27,8 @@ interface ChoiceFieldProps<
   isRequired?: boolean;
   /** Puts label beside the options when both fit on one line. */
   isInline?: boolean;
+  /** Shown below label. */
+  labelAction?: ReactNode;
 }
 
 export function ChoiceField<
@@ -40,18 +42,17 @@ export function ChoiceField<
   options,
   isRequired = false,
   isInline = false,
+  labelAction,
 }: ChoiceFieldProps<Values, Name, Output>): ReactElement {
   const { t } = useTranslation('listing');
   const { field } = useController({ control, name });
 
   return (
     <View style={[styles.field, isInline && styles.inline]}>
-      <Text
-        variant={isInline ? 'bodyStrong' : 'label'}
-        style={isInline && styles.inlineLabel}
-      >
-        {label}
-      </Text>
+      <View style={isInline && styles.inlineLabel}>
+        <Text variant={isInline ? 'bodyStrong' : 'label'}>{label}</Text>
+        {labelAction}
+      </View>
       <View style={isInline && styles.inlineOptions}>
         <ChipGroup label={label}>
           {options.map(option => {
@@ -82,7 +83,14 @@ export function ChoiceField<
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
-  inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  inlineLabel: { flexGrow: 1, flexBasis: 82 },
+  inline: {
+    // The height of label and labelAction, so that showing the action moves no row.
+    minHeight: 40,
+    alignContent: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+  },
+  inlineLabel: { flexGrow: 1, flexBasis: 82, alignItems: 'flex-start' },
   inlineOptions: { flexGrow: 1, flexBasis: 160 },
 });

@@ -204,7 +204,7 @@ export const listing = {
   inspection: {
     intro:
       'Optional. Dealers see “Not checked” for anything you skip. Tap a choice again to clear it.',
-    addDetails: 'Add note or photo',
+    addDetails: 'Add note',
     addDetailsLabel: 'Add note or photo: {{part}}',
     note: '{{part}} note',
     notePlaceholder: 'What should a dealer know?',

@@ -10,7 +10,6 @@ import type {
 } from '../../../services/listing/inspectionForm';
 import { Divider } from '../../ui/Divider';
 import { FormTextField } from '../../ui/FormTextField';
-import { Row } from '../../ui/Row';
 import { TextLink } from '../../ui/TextLink';
 import { ChoiceField } from '../ChoiceField';
 import { PhotoLinkField } from './PhotoLinkField';
@@ -48,17 +47,18 @@ export function PartFields({
           value,
           label: t(`inspection:grades.${value}`),
         }))}
+        labelAction={
+          condition.grade &&
+          !isExpanded && (
+            <TextLink
+              variant="label"
+              label={t('inspection.addDetails')}
+              aria-label={t('inspection.addDetailsLabel', { part })}
+              onPress={() => setIsExpanded(true)}
+            />
+          )
+        }
       />
-      {condition.grade && !isExpanded && (
-        <Row>
-          <TextLink
-            variant="label"
-            label={t('inspection.addDetails')}
-            aria-label={t('inspection.addDetailsLabel', { part })}
-            onPress={() => setIsExpanded(true)}
-          />
-        </Row>
-      )}
       {condition.grade && isExpanded && (
         <>
           <FormTextField
