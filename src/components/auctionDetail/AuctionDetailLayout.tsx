@@ -1,6 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { RefreshControl, ScrollView, useWindowDimensions } from 'react-native';
+import {
+  RefreshControl,
+  ScrollView,
+  StatusBar,
+  useWindowDimensions,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
@@ -27,12 +32,15 @@ export function AuctionDetailLayout({
   children,
 }: AuctionDetailLayoutProps): ReactElement {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const refreshProps = usePullToRefresh(onRefresh);
   const [isHeaderOpaque, setIsHeaderOpaque] = useState(false);
   const bodyTop = width / CAROUSEL_ASPECT_RATIO - CAROUSEL_OVERLAP;
   const opaqueHeaderOffset = bodyTop - insets.top - HEADER_HEIGHT;
+  const isPhotoUnderStatusBar =
+    isFocused && !isHeaderOpaque && auction.vehicle.media.length > 0;
 
   function openViewer(mediaId: string): void {
     navigation.navigate('MediaViewer', { auctionId: auction.id, mediaId });
@@ -40,6 +48,8 @@ export function AuctionDetailLayout({
 
   return (
     <>
+      {/* Vehicles are photographed in daylight, whatever the theme. */}
+      {isPhotoUnderStatusBar && <StatusBar barStyle="dark-content" />}
       <AuctionDetailHeader auction={auction} isOpaque={isHeaderOpaque} />
       <ScrollView
         testID="auction-detail-scroll"

@@ -33,6 +33,12 @@ export function BiddingBar({
 
   return (
     <BottomBar>
+      {canBid && <OfflineBidNote />}
+      {auction.isEndFinal && (
+        <Text variant="captionStrong" tone="negative" align="center">
+          {t('finalEnd')}
+        </Text>
+      )}
       <Row gap="lg">
         <CountdownLabel
           label={t('closesIn')}
@@ -49,7 +55,6 @@ export function BiddingBar({
           )}
         </Column>
       </Row>
-      {canBid && <OfflineBidNote />}
     </BottomBar>
   );
 }

@@ -17,7 +17,7 @@ interface ClosingTimeRowProps {
 export function ClosingTimeRow({ auction }: ClosingTimeRowProps): ReactElement {
   const { t } = useTranslation('auctionDetail', { keyPrefix: 'schedule' });
   const getServerTime = useGetServerTime();
-  const { status, endAt, originalEndAt, closedAt, isEndFinal } = auction;
+  const { status, endAt, originalEndAt, closedAt } = auction;
   const hasEnded = status === 'closed' || status === 'cancelled';
   const isExtended = Date.parse(endAt) > Date.parse(originalEndAt);
   const endTime =
@@ -32,9 +32,9 @@ export function ClosingTimeRow({ auction }: ClosingTimeRowProps): ReactElement {
       </Text>
       {isExtended && !hasEnded && (
         <Badge
-          tone={isEndFinal ? 'negative' : 'caution'}
-          icon={isEndFinal ? 'lock-clock' : 'clock-plus-outline'}
-          label={t(isEndFinal ? 'final' : 'extended')}
+          tone="caution"
+          icon="clock-plus-outline"
+          label={t('extended')}
           style={styles.badge}
         />
       )}

@@ -16,7 +16,6 @@ export const auctionDetail = {
     closed: 'Closed {{time}}',
     cancelled: 'Cancelled {{time}}',
     extended: 'Extended',
-    final: 'Closing time is final',
   },
   specs: {
     year: 'Year',
@@ -29,6 +28,7 @@ export const auctionDetail = {
   },
   actions: {
     closesIn: 'Closes in',
+    finalEnd: 'Closing time is final',
     opensIn: 'Opens in',
     opensAt: 'Opens at {{time}}',
     bid: 'Bid {{amount}}',
@@ -50,13 +50,12 @@ export const auctionDetail = {
   },
   result: {
     won: {
-      title: 'This vehicle is yours',
-      message:
-        'Your deposit counts towards the price. Open your purchase for payment and collection.',
+      title: 'Your bid won this auction',
+      message: 'Open your purchase for payment and collection details.',
     },
     lost: {
       title: 'Sold to another dealer',
-      message: 'Your top bid was {{amount}}. No deposit is held for it.',
+      message: 'Your top bid was {{amount}}. No deposit is held.',
     },
     sold: { title: 'Sold', message: 'Bidding on this vehicle has ended.' },
     unsold: { title: 'Not sold', message: 'This auction closed with no bids.' },

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AuctionActionBar } from '../../components/auctionDetail/AuctionActionBar';
 import { AuctionDetailHeader } from '../../components/auctionDetail/AuctionDetailHeader';
@@ -20,6 +21,7 @@ import { ConditionCard } from '../../components/inspection/ConditionCard';
 import { DocumentsCard } from '../../components/inspection/DocumentsCard';
 import { Screen } from '../../components/ui/Screen';
 import type { RootScreenProps } from '../../navigation/types';
+import { spacing } from '../../theme/tokens';
 
 export function AuctionDetailScreen({
   route,
@@ -46,7 +48,6 @@ export function AuctionDetailScreen({
               <VehicleHeading auction={auction} />
               <AuctionResultBanner auction={auction} />
               <PriceCard auction={auction} />
-              <StaleMarker query={query} />
               <ProxyBidPanel
                 auction={auction}
                 onChange={() => setBidMode('proxy')}
@@ -57,6 +58,7 @@ export function AuctionDetailScreen({
               {auction.bidCount > 0 && <BidHistoryCard auction={auction} />}
               <SoldPricesCard auction={auction} />
             </AuctionDetailLayout>
+            <StaleMarker query={query} style={styles.staleMarker} />
             <AuctionActionBar auction={auction} onBid={setBidMode} />
             <PlaceBidSheet
               auction={auction}
@@ -69,3 +71,7 @@ export function AuctionDetailScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  staleMarker: { paddingVertical: spacing.xs },
+});
