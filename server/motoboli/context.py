@@ -1,7 +1,7 @@
 import asyncio
 from dataclasses import dataclass
 
-from motoboli.bids.queue import BidQueues
+from motoboli.bids.semaphores import BidSemaphores
 from motoboli.core.clock import Clock
 from motoboli.core.database import Database
 from motoboli.core.settings import Settings
@@ -36,5 +36,5 @@ class AppContext:
         self.database = Database(settings.database_url)
         self.signer = Signer(settings.secret_key)
         self.event_hub = EventHub()
-        self.bid_queues = BidQueues()
+        self.bid_semaphores = BidSemaphores()
         self.media_semaphore = asyncio.Semaphore(MAXIMUM_CONCURRENT_MEDIA_JOBS)

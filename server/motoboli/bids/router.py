@@ -37,9 +37,9 @@ async def place_bid(
 
     Order: not_verified, closed, already_leading, outbid or too_low, insufficient_balance.
     """
-    queue = context.bid_queues.get_semaphore(auction_id)
-    is_contended = queue.locked()
-    async with queue:
+    semaphore = context.bid_semaphores.get_semaphore(auction_id)
+    is_contended = semaphore.locked()
+    async with semaphore:
         if is_contended:
             async with context.database.open_read_session() as session:
                 now = context.clock.now()
@@ -58,8 +58,8 @@ async def set_proxy_bid(
     context: Context,
 ) -> ProxyBidResult:
     """Start a proxy bid, or change the maximum of the caller's leading one."""
-    queue = context.bid_queues.get_semaphore(auction_id)
-    async with queue, context.database.begin_transaction() as session:
+    semaphore = context.bid_semaphores.get_semaphore(auction_id)
+    async with semaphore, context.database.begin_transaction() as session:
         await proxy_bids.set_proxy_bid(session, partner.id, auction_id, body, context.clock)
     return ProxyBidResult(auction=await responses.load_detail(auction_id))
 
@@ -68,8 +68,8 @@ async def set_proxy_bid(
 async def stop_proxy_bid(
     auction_id: UUID, partner: VerifiedPartner, responses: AuctionResponses, context: Context
 ) -> ProxyBidResult:
-    queue = context.bid_queues.get_semaphore(auction_id)
-    async with queue, context.database.begin_transaction() as session:
+    semaphore = context.bid_semaphores.get_semaphore(auction_id)
+    async with semaphore, context.database.begin_transaction() as session:
         await proxy_bids.stop_proxy_bid(session, partner.id, auction_id, context.clock)
     return ProxyBidResult(auction=await responses.load_detail(auction_id))
 

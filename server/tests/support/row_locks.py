@@ -5,7 +5,7 @@ from contextlib import asynccontextmanager
 
 from sqlalchemy import text
 
-QUEUE_TIMEOUT_SECONDS = 30
+LOCK_TIMEOUT_SECONDS = 30
 COUNT_BLOCKED_CONNECTIONS = """
     SELECT count(*) FROM pg_stat_activity
     WHERE datname = current_database() AND wait_event_type = 'Lock'
@@ -23,7 +23,7 @@ async def hold_row_lock(market, table_name, resource, key_column="id"):
 
     async def queue_request(coroutine):
         tasks.append(asyncio.create_task(coroutine))
-        async with asyncio.timeout(QUEUE_TIMEOUT_SECONDS):
+        async with asyncio.timeout(LOCK_TIMEOUT_SECONDS):
             while await market.execute_sql(COUNT_BLOCKED_CONNECTIONS) != [(len(tasks),)]:
                 assert not tasks[-1].done(), f"The request took no lock: {tasks[-1].result()}"
         return tasks[-1]
@@ -32,3 +32,7 @@ async def hold_row_lock(market, table_name, resource, key_column="id"):
         statement = text(f"SELECT FROM {table_name} WHERE {key_column} = :id FOR NO KEY UPDATE")
         await session.execute(statement, {"id": resource["id"]})
         yield queue_request
+
+
+def hold_wallet_lock(market, partner):
+    return hold_row_lock(market, "wallets", partner.profile, key_column="partner_id")

@@ -5,7 +5,7 @@ from weakref import WeakValueDictionary
 CONCURRENT_BIDS_PER_AUCTION = 3
 
 
-class BidQueues:
+class BidSemaphores:
     """Keeps one busy auction from filling the connection pool. The row lock still orders bids."""
 
     def __init__(self) -> None:
