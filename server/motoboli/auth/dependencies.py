@@ -13,6 +13,7 @@ from motoboli.core.errors import ForbiddenError, UnauthenticatedError
 from motoboli.deletion.errors import DeletionPendingError
 from motoboli.dependencies import Context
 from motoboli.partners.models import Partner, PartnerStatus
+from motoboli.rate_limits.clients import get_client_network
 from motoboli.rate_limits.models import LimitedAction
 from motoboli.rate_limits.service import consume_quota
 
@@ -67,8 +68,9 @@ async def require_operator(auth_session: CurrentSession) -> Partner:
 
 
 async def limit_client_requests(context: Context, request: Request) -> None:
-    """Count the request against its IP address in a separate transaction, so failures count."""
-    subject = context.signer.create_signature("ip", request.client.host if request.client else "")
+    """Count the request against its network in a separate transaction, so failures count."""
+    network = get_client_network(request.client.host if request.client else "")
+    subject = context.signer.create_signature("ip", network)
     async with context.database.begin_transaction() as session:
         await consume_quota(session, LimitedAction.CLIENT_REQUEST, subject, context.clock.now())
 

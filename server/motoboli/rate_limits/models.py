@@ -21,7 +21,7 @@ class RateLimitEvent(Base):
     __table_args__ = (Index(None, "subject", "action", "created_at"),)
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
-    # A partner id, or the keyed hash of an e-mail or IP address.
+    # A partner id, or the keyed hash of an e-mail address or of a client network.
     subject: Mapped[str]
     action: Mapped[LimitedAction]
     created_at: Mapped[datetime] = mapped_column(index=True)

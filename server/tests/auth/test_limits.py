@@ -1,11 +1,9 @@
 import asyncio
 from collections import Counter
 
-import httpx
 import pytest
 
-from tests.support.client import ApiClient, get_error
-from tests.support.market import BASE_URL
+from tests.support.client import get_error
 from tests.support.payloads import build_registration
 from tests.support.sign_in import (
     build_wrong_code,
@@ -14,6 +12,13 @@ from tests.support.sign_in import (
     submit_code,
     submit_wrong_codes,
 )
+
+REPEAT_LATEST_CLIENT_REQUEST = """
+    INSERT INTO rate_limit_events (id, subject, action, created_at)
+    SELECT gen_random_uuid(), subject, action, created_at
+    FROM rate_limit_events, generate_series(1, 199)
+    WHERE action = 'client_request' AND created_at = :now
+"""
 
 
 @pytest.fixture(params=["registered", "unknown"])
@@ -121,8 +126,7 @@ async def test_sign_in_resets_both_code_request_limits(market, partner):
 
 
 async def test_each_ip_address_allows_200_codes_and_registrations_an_hour(market):
-    transport = httpx.ASGITransport(market.app, client=("192.0.2.1", 50_000))
-    client = ApiClient(transport=transport, base_url=BASE_URL)
+    client = market.create_client(client=("192.0.2.1", 50_000))
     await client.post_json("/partners", build_registration())
     for index in range(199):
         await client.post_json("/auth/code", {"email": f"unknown{index}@example.com"})
@@ -134,3 +138,27 @@ async def test_each_ip_address_allows_200_codes_and_registrations_an_hour(market
     assert get_error(code_response) == (429, "rate_limited")
     assert get_error(registration_response) == (429, "rate_limited")
     assert other_address_response.status_code == 204
+
+
+@pytest.mark.parametrize(
+    ("limited_host", "other_host", "expected_status"),
+    [
+        ("2001:db8:0:1::1", "2001:db8:0:1:ffff::2", 429),
+        ("2001:db8:0:1::1", "2001:db8:0:0::1", 204),
+        ("::ffff:192.0.2.1", "192.0.2.1", 429),
+        ("::ffff:192.0.2.1", "::ffff:192.0.2.2", 204),
+        ("unknown", "192.0.2.1", 204),
+    ],
+)
+async def test_client_is_an_ipv4_address_or_an_ipv6_64_bit_prefix(
+    market, limited_host, other_host, expected_status
+):
+    limited_client = market.create_client(client=(limited_host, 50_000))
+    other_client = market.create_client(client=(other_host, 50_000))
+    market.advance_clock(seconds=1)
+    await limited_client.post_json("/auth/code", {"email": "first@example.com"})
+    await market.execute_sql(REPEAT_LATEST_CLIENT_REQUEST, now=market.clock.now())
+
+    response = await other_client.post("/auth/code", json={"email": "second@example.com"})
+
+    assert response.status_code == expected_status

@@ -1,11 +1,9 @@
 from unittest.mock import AsyncMock
 from uuid import UUID
 
-import httpx
 import pytest
 
-from tests.support.client import ApiClient, get_error
-from tests.support.market import BASE_URL
+from tests.support.client import get_error
 
 
 @pytest.mark.parametrize(
@@ -36,8 +34,7 @@ async def test_error_has_code_message_and_details(partner, method, path, body, e
 async def test_unexpected_exception_is_a_500_that_hides_its_cause(market, monkeypatch):
     failing_function = AsyncMock(side_effect=RuntimeError("internal detail"))
     monkeypatch.setattr("motoboli.auth.codes.request_code", failing_function)
-    transport = httpx.ASGITransport(market.app, raise_app_exceptions=False)
-    client = ApiClient(transport=transport, base_url=BASE_URL)
+    client = market.create_client(raise_app_exceptions=False)
 
     response = await client.post("/auth/code", json={"email": "asha@example.com"})
 

@@ -71,8 +71,9 @@ class Market:
             result = await session.execute(text(sql), parameters)
             return result.all() if result.returns_rows else None
 
-    def create_client(self):
-        return ApiClient(transport=httpx.ASGITransport(self.app), base_url=BASE_URL)
+    def create_client(self, **transport_options):
+        transport = httpx.ASGITransport(self.app, **transport_options)
+        return ApiClient(transport=transport, base_url=BASE_URL)
 
     async def sign_in(self, email):
         client = self.create_client()
