@@ -50,6 +50,8 @@ def _convert_to_api_error(error: Exception) -> ApiError:
     match error:
         case ApiError():
             return error
+        case RequestValidationError() if _has_invalid_path_parameter(error):
+            return NotFoundError("page")
         case RequestValidationError():
             return ValidationFailedError(_collect_field_messages(error))
         case HTTPException(status_code=HTTPStatus.NOT_FOUND):
@@ -62,6 +64,10 @@ def _convert_to_api_error(error: Exception) -> ApiError:
             return ValidationFailedError(UNREADABLE_BODY_MESSAGES)
         case _:
             return ApiError()
+
+
+def _has_invalid_path_parameter(error: RequestValidationError) -> bool:
+    return any(field_error["loc"][0] == "path" for field_error in error.errors())
 
 
 def _collect_field_messages(error: RequestValidationError) -> dict[str, str]:

@@ -126,3 +126,10 @@ async def test_bad_cursor_is_a_field_error(operator, cursor):
     response = await operator.get("/partners", params={"cursor": cursor})
 
     assert response.json()["details"]["fields"].keys() == {"cursor"}
+
+
+@pytest.mark.parametrize("path", ["/auctions/1042", "/sales/unknown", "/top-ups/%00"])
+async def test_malformed_id_in_a_path_is_not_found(partner, path):
+    response = await partner.get(path)
+
+    assert get_error(response) == (404, "not_found")
