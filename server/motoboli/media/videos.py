@@ -19,6 +19,8 @@ from motoboli.media.remuxing import remux_video, select_streams
 MAXIMUM_VIDEO_MEGABYTES = 200
 MAXIMUM_VIDEO_BYTES = MAXIMUM_VIDEO_MEGABYTES * 1024 * 1024
 MAXIMUM_VIDEO_SECONDS = 60
+# A small file can declare frames that take gigabytes to decode into a poster.
+MAXIMUM_FRAME_EDGE_PIXELS = 7680
 VIDEO_CODECS = {"h264", "hevc", "mpeg4", "vp9", "av1"}
 # Faults of the server, such as a full disk. FFmpeg reports corrupt input with other errno values.
 STORAGE_ERRNOS = {errno.EACCES, errno.EDQUOT, errno.EIO, errno.ENOENT, errno.ENOSPC, errno.EROFS}
@@ -26,6 +28,7 @@ STORAGE_ERRNOS = {errno.EACCES, errno.EDQUOT, errno.EIO, errno.ENOENT, errno.ENO
 BYTE_LIMIT_MESSAGE = (
     f"This video is larger than {MAXIMUM_VIDEO_MEGABYTES} MB. Record it at a lower quality."
 )
+PIXEL_LIMIT_MESSAGE = "This video's resolution is higher than 8K. Record it at a lower quality."
 CORRUPT_VIDEO_MESSAGE = "This video is damaged or incomplete. Record it again or choose another."
 NO_VIDEO_STREAM_MESSAGE = "This file has no picture. Choose an MP4 or MOV video."
 UNSUPPORTED_CODEC_MESSAGE = (
@@ -77,6 +80,8 @@ def _validate_streams(container: InputContainer, byte_count: int) -> None:
     codec_context = container.streams.video[0].codec_context
     if not codec_context or codec_context.codec.canonical_name not in VIDEO_CODECS:
         raise InvalidMediaError(UNSUPPORTED_CODEC_MESSAGE)
+    if max(codec_context.width, codec_context.height) > MAXIMUM_FRAME_EDGE_PIXELS:
+        raise MediaTooLargeError(PIXEL_LIMIT_MESSAGE)
 
 
 def _measure_duration(container: InputContainer) -> int:

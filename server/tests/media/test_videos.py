@@ -145,6 +145,17 @@ def test_error_for_an_unknown_file_names_the_accepted_types(store_video, content
         store_video(content)
 
 
+@pytest.mark.parametrize("size", [(7680, 16), (16, 7680)])
+def test_video_with_an_8k_edge_is_accepted(store_video, size):
+    assert store_video(build_video(1, size=size)) == 1
+
+
+@pytest.mark.parametrize("size", [(7682, 16), (16, 7682)])
+def test_video_over_the_pixel_limit_is_rejected(store_video, size):
+    with pytest.raises(MediaTooLargeError, match="higher than 8K"):
+        store_video(build_video(1, size=size))
+
+
 def test_audio_only_file_is_rejected(store_video):
     with pytest.raises(InvalidMediaError, match="no picture"):
         store_video(build_audio_only_mp4())

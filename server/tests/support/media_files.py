@@ -17,14 +17,14 @@ from pillow_heif import register_heif_opener
 
 RED = (255, 0, 0)
 BLUE = (0, 0, 255)
-VIDEO_SIZE = (96, 64)
+DEFAULT_SIZE = (96, 64)
 FRAME_RATE = 10
 SAMPLE_RATE = 8000
 
 register_heif_opener()
 
 
-def build_image(size: tuple[int, int] = (96, 64)) -> Image.Image:
+def build_image(size: tuple[int, int] = DEFAULT_SIZE) -> Image.Image:
     width, height = size
     image = Image.new("RGB", size, BLUE)
     image.paste(RED, (0, 0, width // 2, height))
@@ -40,7 +40,7 @@ def encode_image(image: Image.Image, image_format: str, **save_options: object) 
 def build_photo(
     image_format: str = "JPEG",
     *,
-    size: tuple[int, int] = (96, 64),
+    size: tuple[int, int] = DEFAULT_SIZE,
     orientation: int = 1,
     has_gps_tags: bool = False,
 ) -> bytes:
@@ -60,6 +60,7 @@ def build_photo(
 def build_video(
     duration_seconds: float = 2,
     *,
+    size: tuple[int, int] = DEFAULT_SIZE,
     container_format: str = "mp4",
     video_codec: str = "h264",
     audio_codec: str | None = None,
@@ -76,7 +77,7 @@ def build_video(
             output.metadata["timecode"] = "01:00:00:00"
         video_stream = output.add_stream(video_codec, rate=FRAME_RATE)
         assert isinstance(video_stream, VideoStream)
-        video_stream.width, video_stream.height = VIDEO_SIZE
+        video_stream.width, video_stream.height = size
         video_stream.pix_fmt = "yuvj420p" if video_codec == "mjpeg" else "yuv420p"
         video_stream.set_display_rotation(rotation)
         if audio_codec:
@@ -103,9 +104,9 @@ def build_corrupt_copies(content: bytes, count: int) -> Iterator[bytes]:
 
 
 def _write_frames(output: OutputContainer, stream: VideoStream, duration_seconds: float) -> None:
-    image = build_image(VIDEO_SIZE)
+    image = build_image((stream.width, stream.height))
     for frame_index in range(round(duration_seconds * FRAME_RATE)):
-        frame = av.VideoFrame.from_image(image)  # type: ignore[no-untyped-call]  # untyped in PyAV
+        frame = av.VideoFrame.from_image(image)
         frame.pts = frame_index
         output.mux(stream.encode(frame))
     output.mux(stream.encode(None))
