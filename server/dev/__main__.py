@@ -26,8 +26,13 @@ def main() -> None:
         sys.exit("The PostgreSQL role cannot create databases. Run: ALTER ROLE <name> CREATEDB")
     context = AppContext(settings, create_dev_adapters(settings))
     asyncio.run(seed_database(context, include_demo_data=settings.seed_data))
+    print(f"Starting the API server at http://127.0.0.1:{settings.api_port}", flush=True)
     uvicorn.run(
-        create_dev_app(settings), host="127.0.0.1", port=settings.api_port, access_log=False
+        create_dev_app(settings),
+        host="127.0.0.1",
+        port=settings.api_port,
+        # At the info level, each socket logs two lines between the printed sign-in codes.
+        log_level="warning",
     )
 
 
