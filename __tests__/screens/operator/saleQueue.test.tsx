@@ -62,6 +62,21 @@ describe('Sales', () => {
     ]);
   });
 
+  it('reopens a dialog without the conflict of an earlier attempt', async () => {
+    const { fakeApi } = await renderSale('payment_due');
+    const message = 'This sale is marked as paid.';
+    fakeApi.setError(STATUS_ROUTE, { status: 409, code: 'conflict', message });
+    await pressButton('Refund');
+    await pressButton('Refund deposit');
+    await pressButton('Close');
+    await advanceTime(1_000);
+
+    await pressButton('Refund');
+
+    expect(screen.getByText('Refund this sale?')).toBeOnTheScreen();
+    expect(screen.queryByText(message)).not.toBeOnTheScreen();
+  });
+
   it('does not offer Forfeit for a paid sale', async () => {
     await renderSale('paid');
 

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import {
   FormProvider,
   type FieldValues,
@@ -53,7 +53,15 @@ export function FormDialog<Values extends FieldValues, Output>({
       form.reset();
     },
   );
-  const isConflict = getResponseError(submitError)?.code === 'conflict';
+  // A reopened dialog keeps its input, but not the error of an earlier attempt.
+  const [dismissedError, setDismissedError] = useState<unknown>();
+  const error = submitError === dismissedError ? undefined : submitError;
+  const isConflict = getResponseError(error)?.code === 'conflict';
+
+  function cancelDialog(): void {
+    setDismissedError(submitError);
+    onClose();
+  }
 
   return (
     <ConfirmDialog
@@ -63,14 +71,14 @@ export function FormDialog<Values extends FieldValues, Output>({
       )}
       isLoading={isSubmitting}
       onConfirm={submitForm}
-      onCancel={onClose}
+      onCancel={cancelDialog}
     >
       <FormProvider {...form}>{children}</FormProvider>
-      {submitError !== undefined && (
+      {error !== undefined && (
         <Banner
           tone="negative"
           title={isConflict ? t('conflict') : undefined}
-          message={getErrorMessage(submitError)}
+          message={getErrorMessage(error)}
         />
       )}
     </ConfirmDialog>

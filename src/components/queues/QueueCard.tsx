@@ -32,19 +32,21 @@ export function QueueCard({
 
   return (
     <Card role="group" aria-label={partner.businessName} padding="md" gap="md">
-      <Row gap="md">
+      <Row gap="md" align="flex-start">
         <Avatar name={partner.businessName} />
-        <Column flex={1}>
-          <Text role="heading" variant="subheading">
-            {partner.businessName}
-          </Text>
-          <Text variant="small" tone="muted">
-            {partner.isErased
-              ? t('card.erased')
-              : `${partner.fullName} · ${partner.city}`}
-          </Text>
-        </Column>
-        {badge}
+        <Row flex={1} gap="sm" wrap>
+          <Column style={styles.names}>
+            <Text role="heading" variant="subheading">
+              {partner.businessName}
+            </Text>
+            <Text variant="small" tone="muted">
+              {partner.isErased
+                ? t('card.erased')
+                : `${partner.fullName} · ${partner.city}`}
+            </Text>
+          </Column>
+          {badge}
+        </Row>
       </Row>
       {children}
       {actions.length > 0 && (
@@ -65,5 +67,7 @@ export function QueueCard({
 }
 
 const styles = StyleSheet.create({
+  // A badge that would leave the names less than flexBasis moves below them.
+  names: { flexBasis: 120, flexGrow: 1 },
   action: { flexBasis: '45%', flexGrow: 1, paddingHorizontal: spacing.sm },
 });

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import { sizes, spacing } from '../../theme/tokens';
 import { Chip } from '../ui/Chip';
@@ -18,9 +18,22 @@ export function QueueChips<Value extends string>({
   value,
   onChange,
 }: QueueChipsProps<Value>): ReactElement {
+  const scrollRef = useRef<ScrollView>(null);
+  const selectedIndex = options.findIndex(option => option.value === value);
+
+  // A narrow screen shows only part of the row, and the selection must be in it.
+  const scrollToSelection = useCallback(() => {
+    if (selectedIndex < options.length / 2) {
+      scrollRef.current?.scrollTo({ x: 0 });
+    } else {
+      scrollRef.current?.scrollToEnd();
+    }
+  }, [selectedIndex, options.length]);
+  useEffect(scrollToSelection, [scrollToSelection]);
+
   return (
-    <View style={styles.chips}>
-      <ChipGroup label={label} layout="scroll">
+    <View style={styles.chips} onLayout={scrollToSelection}>
+      <ChipGroup label={label} layout="scroll" scrollRef={scrollRef}>
         {options.map(option => (
           <Chip
             key={option.value}

@@ -44,7 +44,7 @@ export function SaleCard({ sale, onAction }: SaleCardProps): ReactElement {
         <DetailRow label={t('price')} value={formatRupees(sale.price)} />
         <DetailRow label={t('deposit')} value={formatRupees(sale.deposit)} />
         <DetailRow
-          label={t(sale.paidAt ? 'balancePaid' : 'balanceDue')}
+          label={t(sale.status === 'paid' ? 'balancePaid' : 'balanceDue')}
           value={formatRupees(sale.balance)}
           isTotal
         />

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../../theme/tokens';
@@ -7,12 +7,14 @@ interface ChipGroupProps {
   label: string;
   /** `scroll` extends through the parent's gutter to the screen edges. */
   layout?: 'wrap' | 'scroll';
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
 export function ChipGroup({
   label,
   layout = 'wrap',
+  scrollRef,
   children,
 }: ChipGroupProps): ReactElement {
   return (
@@ -23,6 +25,7 @@ export function ChipGroup({
     >
       {layout === 'scroll' ? (
         <ScrollView
+          ref={scrollRef}
           horizontal
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"

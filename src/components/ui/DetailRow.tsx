@@ -46,5 +46,5 @@ export function DetailRow({
 
 const styles = StyleSheet.create({
   label: { maxWidth: '56%' },
-  value: { flex: 1 },
+  value: { flex: 1, minWidth: 0 },
 });

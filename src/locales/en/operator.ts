@@ -67,7 +67,7 @@ export const operator = {
     title: 'Reject this dealer?',
     message:
       '{{name}} will see your reason, and can correct their details and resubmit.',
-    placeholder: 'We could not find your trade licence',
+    placeholder: 'e.g. We could not find your trade licence',
     confirm: 'Reject dealer',
     success: 'Registration rejected',
   },
@@ -76,7 +76,7 @@ export const operator = {
     title: 'Suspend this partner?',
     message:
       '{{name}} is signed out and told why. Their leading bids and deposits stand, but auto-bid stops.',
-    placeholder: 'Two purchases were not paid for',
+    placeholder: 'e.g. Two purchases were not paid for',
     confirm: 'Suspend partner',
     success: 'Partner suspended',
   },

@@ -10,7 +10,7 @@ export const requests = {
   utr: {
     label: 'UTR',
     optionalLabel: 'UTR (optional)',
-    placeholder: 'From the bank',
+    placeholder: 'Bank reference number',
     invalid: 'Enter the UTR: 12 to 22 letters or digits',
   },
   transfers: {
@@ -36,7 +36,7 @@ export const requests = {
       action: 'Confirm',
       title: 'Confirm this transfer',
       message:
-        'Find the payment from {{name}}, or {{reference}}, in the bank statement and copy it from there. A credit cannot be undone.',
+        'In the bank statement, find {{reference}} or the payer {{name}}, and copy both values from there. A credit is final.',
       amount: 'Amount received',
       confirm: 'Credit wallet',
       success: '{{amount}} credited',
@@ -45,7 +45,7 @@ export const requests = {
       title: 'Decline this transfer?',
       message:
         'Nothing is credited. {{name}} sees your reason and can report the transfer again.',
-      placeholder: 'This UTR is not in our bank statement',
+      placeholder: 'e.g. This UTR is not in our bank statement',
       confirm: 'Decline transfer',
       success: 'Transfer declined',
     },
@@ -61,14 +61,14 @@ export const requests = {
     ifsc: 'IFSC',
     firstPayment: {
       title: 'First payment to this account',
-      message: 'Check it on the registered phone before you pay.',
+      message: 'Call the partner to check it before you pay.',
       action: 'Call {{phone}}',
     },
     complete: {
       action: 'Complete',
       title: 'Have you paid {{amount}}?',
       message:
-        'Send it to {{holder}}, account {{accountNumber}}, first. The partner is then told that the money has been sent.',
+        'Pay {{holder}}, account {{accountNumber}}, then enter the UTR. We tell the partner that the money has been sent.',
       confirm: 'Mark as sent',
       success: 'Withdrawal completed',
     },
@@ -76,7 +76,7 @@ export const requests = {
       title: 'Decline this withdrawal?',
       message:
         '{{amount}} returns to the wallet of {{name}}, who will see your reason.',
-      placeholder: 'The account is in another name',
+      placeholder: 'e.g. The account is in another name',
       confirm: 'Decline withdrawal',
       success: 'Withdrawal declined',
     },
@@ -131,7 +131,7 @@ export const requests = {
     empty: {
       title: 'No postponed deletions',
       message:
-        'Accounts are erased by themselves. One appears here only when money or a sale holds it up.',
+        'Accounts are erased automatically. One appears here only when money or a sale holds it up.',
     },
     overdue: 'Overdue',
     requestedAt: 'Requested',

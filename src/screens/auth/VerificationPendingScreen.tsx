@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, StyleSheet } from 'react-native';
+import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { EmailConfirmationBanner } from '../../components/auth/EmailConfirmationBanner';
 import { FooterActions } from '../../components/auth/FooterActions';
@@ -47,12 +47,14 @@ export function VerificationPendingScreen({
         <EmailConfirmationBanner />
         {!isRejected && <VerificationSteps submittedAt={partner.submittedAt} />}
         {partner.removalAt === null && (
-          <TextLink
-            label={t('profile:deletion.action')}
-            variant="label"
-            tone="muted"
-            onPress={() => navigation.navigate('DataDeletion')}
-          />
+          <View style={styles.deletionLink}>
+            <TextLink
+              label={t('profile:deletion.action')}
+              variant="label"
+              tone="muted"
+              onPress={() => navigation.navigate('DataDeletion')}
+            />
+          </View>
         )}
       </ScrollContent>
       <FooterActions>
@@ -81,4 +83,5 @@ export function VerificationPendingScreen({
 
 const styles = StyleSheet.create({
   content: { paddingTop: spacing.lg, paddingBottom: spacing.md },
+  deletionLink: { marginTop: 'auto' },
 });
