@@ -102,10 +102,10 @@ describe('transactions', () => {
     const texts = screen.getAllByText(/^(Today|Yesterday|[\d:]+\s[ap]m)$/);
     expect(texts.map(text => text.props.children)).toEqual([
       'Today',
-      '3:30 pm',
-      '12:00 am',
+      '3:30\u00A0pm',
+      '12:00\u00A0am',
       'Yesterday',
-      '11:59 pm',
+      '11:59\u00A0pm',
     ]);
   });
 
