@@ -61,7 +61,11 @@ function useResultActions({
   }
 
   function openAddFunds(amount: number | undefined): void {
-    flow.editOffer();
+    // The sheet reappears on return, when the balance in this result may be out of date.
+    const removeListener = navigation.addListener('focus', () => {
+      removeListener();
+      flow.editOffer();
+    });
     navigation.navigate('AddFunds', { amount, returnAuctionId: auction.id });
   }
 
