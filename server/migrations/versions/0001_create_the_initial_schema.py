@@ -27,6 +27,7 @@ def upgrade() -> None:
         sa.Column("is_email_confirmed", sa.Boolean(), nullable=False),
         sa.Column("city", sa.Text(), nullable=False),
         sa.Column("licence_no", sa.Text(), nullable=True),
+        sa.Column("search_text", sa.Text(), nullable=False),
         sa.Column(
             "role",
             sa.Enum("partner", "operator", name="partnerrole", native_enum=False, length=32),
@@ -62,6 +63,14 @@ def upgrade() -> None:
         postgresql_where=sa.text("NOT is_erased"),
     )
     op.create_index(op.f("partners_removal_at_idx"), "partners", ["removal_at"], unique=False)
+    op.create_index(
+        op.f("partners_search_text_idx"),
+        "partners",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
     op.create_index(
         op.f("partners_status_submitted_at_id_idx"),
         "partners",
@@ -225,6 +234,7 @@ def upgrade() -> None:
         sa.Column("inspection", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("search_text", sa.Text(), nullable=False),
         sa.Column("model_key", sa.Text(), nullable=False),
+        sa.Column("was_listed", sa.Boolean(), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("created_by", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -232,6 +242,20 @@ def upgrade() -> None:
             ["created_by"], ["partners.id"], name=op.f("vehicles_created_by_fkey")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("vehicles_pkey")),
+    )
+    op.create_index(
+        "vehicles_city_idx", "vehicles", [sa.literal_column("lower(city)")], unique=False
+    )
+    op.create_index(
+        op.f("vehicles_created_at_idx"),
+        "vehicles",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("NOT was_listed"),
+    )
+    op.create_index(op.f("vehicles_kilometres_idx"), "vehicles", ["kilometres"], unique=False)
+    op.create_index(
+        "vehicles_make_idx", "vehicles", [sa.literal_column("lower(make)")], unique=False
     )
     op.create_index(op.f("vehicles_model_key_idx"), "vehicles", ["model_key"], unique=False)
     op.create_index(
@@ -242,6 +266,7 @@ def upgrade() -> None:
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
+    op.create_index(op.f("vehicles_year_idx"), "vehicles", ["year"], unique=False)
     op.create_table(
         "wallets",
         sa.Column("partner_id", sa.Uuid(), nullable=False),
@@ -321,13 +346,6 @@ def upgrade() -> None:
         sa.UniqueConstraint("lot_number", name=op.f("auctions_lot_number_key")),
     )
     op.create_index(
-        op.f("auctions_closed_at_lot_number_idx"),
-        "auctions",
-        ["closed_at", "lot_number"],
-        unique=False,
-        postgresql_where=sa.text("closed_at IS NOT NULL"),
-    )
-    op.create_index(
         op.f("auctions_highest_bidder_id_idx"),
         "auctions",
         ["highest_bidder_id"],
@@ -335,11 +353,32 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'live'"),
     )
     op.create_index(
+        op.f("auctions_lot_number_idx"),
+        "auctions",
+        ["lot_number"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('scheduled', 'live')"),
+    )
+    op.create_index(
+        "auctions_open_price_idx",
+        "auctions",
+        ["status", sa.literal_column("COALESCE(highest_bid, base_price)"), "lot_number"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('scheduled', 'live')"),
+    )
+    op.create_index(
         "auctions_open_vehicle_idx",
         "auctions",
         ["vehicle_id"],
         unique=True,
         postgresql_where=sa.text("status IN ('scheduled', 'live')"),
+    )
+    op.create_index(
+        op.f("auctions_status_closed_at_lot_number_idx"),
+        "auctions",
+        ["status", "closed_at", "lot_number"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('closed', 'cancelled')"),
     )
     op.create_index(
         op.f("auctions_status_end_at_lot_number_idx"),
@@ -709,7 +748,22 @@ def downgrade() -> None:
     op.drop_index(op.f("auctions_status_start_at_lot_number_idx"), table_name="auctions")
     op.drop_index(op.f("auctions_status_end_at_lot_number_idx"), table_name="auctions")
     op.drop_index(
+        op.f("auctions_status_closed_at_lot_number_idx"),
+        table_name="auctions",
+        postgresql_where=sa.text("status IN ('closed', 'cancelled')"),
+    )
+    op.drop_index(
         "auctions_open_vehicle_idx",
+        table_name="auctions",
+        postgresql_where=sa.text("status IN ('scheduled', 'live')"),
+    )
+    op.drop_index(
+        "auctions_open_price_idx",
+        table_name="auctions",
+        postgresql_where=sa.text("status IN ('scheduled', 'live')"),
+    )
+    op.drop_index(
+        op.f("auctions_lot_number_idx"),
         table_name="auctions",
         postgresql_where=sa.text("status IN ('scheduled', 'live')"),
     )
@@ -718,13 +772,9 @@ def downgrade() -> None:
         table_name="auctions",
         postgresql_where=sa.text("status = 'live'"),
     )
-    op.drop_index(
-        op.f("auctions_closed_at_lot_number_idx"),
-        table_name="auctions",
-        postgresql_where=sa.text("closed_at IS NOT NULL"),
-    )
     op.drop_table("auctions")
     op.drop_table("wallets")
+    op.drop_index(op.f("vehicles_year_idx"), table_name="vehicles")
     op.drop_index(
         op.f("vehicles_search_text_idx"),
         table_name="vehicles",
@@ -732,6 +782,14 @@ def downgrade() -> None:
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.drop_index(op.f("vehicles_model_key_idx"), table_name="vehicles")
+    op.drop_index("vehicles_make_idx", table_name="vehicles")
+    op.drop_index(op.f("vehicles_kilometres_idx"), table_name="vehicles")
+    op.drop_index(
+        op.f("vehicles_created_at_idx"),
+        table_name="vehicles",
+        postgresql_where=sa.text("NOT was_listed"),
+    )
+    op.drop_index("vehicles_city_idx", table_name="vehicles")
     op.drop_table("vehicles")
     op.drop_index(
         op.f("outbox_entries_partner_id_throttle_key_created_at_idx"), table_name="outbox_entries"
@@ -758,6 +816,12 @@ def downgrade() -> None:
     op.drop_index(op.f("rate_limit_events_created_at_idx"), table_name="rate_limit_events")
     op.drop_table("rate_limit_events")
     op.drop_index(op.f("partners_status_submitted_at_id_idx"), table_name="partners")
+    op.drop_index(
+        op.f("partners_search_text_idx"),
+        table_name="partners",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
     op.drop_index(op.f("partners_removal_at_idx"), table_name="partners")
     op.drop_index(
         op.f("partners_email_idx"), table_name="partners", postgresql_where=sa.text("NOT is_erased")

@@ -11,6 +11,7 @@ from motoboli.core.queries import has_status
 from motoboli.vehicles.models import Vehicle
 
 IS_OPEN_SQL = text("status IN ('scheduled', 'live')")
+IS_FINISHED_SQL = text("status IN ('closed', 'cancelled')")
 
 
 class AuctionStatus(StrEnum):
@@ -32,7 +33,15 @@ class Auction(Base):
         Index(None, "highest_bidder_id", postgresql_where=text("status = 'live'")),
         Index(None, "status", "end_at", "lot_number"),
         Index(None, "status", "start_at", "lot_number"),
-        Index(None, "closed_at", "lot_number", postgresql_where=text("closed_at IS NOT NULL")),
+        Index(None, "status", "closed_at", "lot_number", postgresql_where=IS_FINISHED_SQL),
+        Index(None, "lot_number", postgresql_where=IS_OPEN_SQL),
+        Index(
+            "auctions_open_price_idx",
+            "status",
+            text("COALESCE(highest_bid, base_price)"),
+            "lot_number",
+            postgresql_where=IS_OPEN_SQL,
+        ),
         Index(None, "winner_id", "closed_at", postgresql_where=text("winner_id IS NOT NULL")),
     )
 

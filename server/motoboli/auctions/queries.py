@@ -1,8 +1,11 @@
 """Auctions as one account sees them. Each statement takes a viewer_id parameter."""
 
+import statistics
+from collections import defaultdict
+from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import SQLColumnExpression, Uuid, bindparam, exists, func, literal_column, select
+from sqlalchemy import Uuid, bindparam, exists, func, literal_column, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import DictBundle
 
@@ -19,6 +22,7 @@ from motoboli.vehicles.models import Vehicle
 from motoboli.vehicles.schemas import VehicleSummary
 from motoboli.watchlist.models import WatchlistEntry
 
+FILTER_SAMPLE_SIZE = 500
 MAXIMUM_FILTER_OPTION_COUNT = 40
 
 VIEWER_ID = bindparam("viewer_id", type_=Uuid())
@@ -70,6 +74,13 @@ SELECT_DETAIL = (
     .join_from(Auction, Vehicle)
     .where(Auction.id == bindparam("auction_id"))
 )
+SELECT_FILTER_SAMPLE = (
+    select(Vehicle.make, Vehicle.city)
+    .join_from(Auction, Vehicle)
+    .where(IS_OPEN)
+    .order_by(Auction.lot_number.desc())
+    .limit(FILTER_SAMPLE_SIZE)
+)
 
 SummaryRows = RowPage[Fields, Fields]
 
@@ -107,22 +118,17 @@ async def get_detail_row(
 
 
 async def get_filter_options(session: AsyncSession) -> FilterOptions:
+    rows = (await session.execute(SELECT_FILTER_SAMPLE)).all()
     return FilterOptions(
-        makes=await _list_frequent_values(session, Vehicle.make),
-        cities=await _list_frequent_values(session, Vehicle.city),
+        makes=_list_frequent_values(make for make, _city in rows),
+        cities=_list_frequent_values(city for _make, city in rows),
     )
 
 
-async def _list_frequent_values(
-    session: AsyncSession, column: SQLColumnExpression[str]
-) -> list[str]:
-    """List column's values among open auctions, each in its most common letter case."""
-    statement = (
-        select(func.mode().within_group(column))
-        .join_from(Auction, Vehicle)
-        .where(IS_OPEN)
-        .group_by(func.lower(column))
-        .order_by(func.count().desc(), func.lower(column))
-        .limit(MAXIMUM_FILTER_OPTION_COUNT)
-    )
-    return list(await session.scalars(statement))
+def _list_frequent_values(values: Iterable[str]) -> list[str]:
+    """List distinct values by descending frequency, each in its most common letter case."""
+    spellings = defaultdict[str, list[str]](list)
+    for value in values:
+        spellings[value.lower()].append(value)
+    keys = sorted(spellings, key=lambda key: (-len(spellings[key]), key))
+    return [statistics.mode(spellings[key]) for key in keys[:MAXIMUM_FILTER_OPTION_COUNT]]

@@ -43,7 +43,7 @@ class AuctionListQuery(PageQuery):
 
 
 class FilterOptions(ApiModel):
-    """The makes and cities of live and upcoming auctions, most frequent first."""
+    """The makes and cities of the 500 newest live and upcoming auctions, most frequent first."""
 
     makes: list[str]
     cities: list[str]

@@ -3,7 +3,7 @@
 import re
 from collections.abc import Iterator
 
-from sqlalchemy import ColumnElement, func, or_
+from sqlalchemy import ColumnElement, func, or_, select
 
 from motoboli.auctions.models import Auction, AuctionStatus
 from motoboli.auctions.schemas import AuctionListQuery, AuctionSort
@@ -67,6 +67,8 @@ def build_search_conditions(search: str | None) -> Iterator[ColumnElement[bool]]
     for word in ENGINE_SIZE_UNIT.sub("", LOT_REFERENCE.sub("", text)).split():
         matches_text = Vehicle.search_text.contains(word, autoescape=True)
         if LOT_NUMBER_OR_YEAR.fullmatch(word):
-            yield or_(matches_text, Auction.lot_number == int(word), Vehicle.year == int(word))
+            # PostgreSQL can combine indexes only if every alternative tests the same table.
+            lot = select(Auction.vehicle_id).filter_by(lot_number=int(word)).correlate(None)
+            yield or_(matches_text, Vehicle.id == lot.scalar_subquery(), Vehicle.year == int(word))
         else:
             yield matches_text

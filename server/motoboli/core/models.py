@@ -1,7 +1,7 @@
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import DateTime, Enum, MetaData, Text
+from sqlalchemy import DateTime, Enum, Index, MetaData, Text
 from sqlalchemy.orm import DeclarativeBase, registry
 
 NAMING_CONVENTION = {
@@ -15,6 +15,13 @@ NAMING_CONVENTION = {
 
 def _list_enum_values(enum_type: type[StrEnum]) -> list[str]:
     return [member.value for member in enum_type]
+
+
+def build_trigram_index(column_name: str) -> Index:
+    """Return an index for LIKE '%term%' conditions."""
+    return Index(
+        None, column_name, postgresql_using="gin", postgresql_ops={column_name: "gin_trgm_ops"}
+    )
 
 
 class Base(DeclarativeBase):

@@ -29,6 +29,11 @@ def normalize_search_term(text: str) -> str:
     return compact_text(text).casefold()
 
 
+def build_search_text(*values: str | None) -> str:
+    """Return the stored text in which normalised search terms are looked up."""
+    return " ".join(normalize_search_term(value) for value in values if value)
+
+
 def normalize_phone(text: str) -> str:
     """Remove separators and any country or trunk prefix before a 10-digit number."""
     return re.sub(r"^(\+91|0091|91|0)(?=\d{10}$)", "", compact_text(text))

@@ -39,6 +39,7 @@ async def create_listing(
         created_by=operator.id,
     )
     _apply_terms(auction, request, now)
+    vehicle.was_listed = True
     session.add(auction)
     await session.flush()
     await session.refresh(auction, ["vehicle_name"])

@@ -4,9 +4,11 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import Index, Text, text
 from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.event import listens_for
 from sqlalchemy.orm import Mapped, mapped_column
 
-from motoboli.core.models import Base
+from motoboli.core.models import Base, build_trigram_index
+from motoboli.core.text import build_search_text
 
 
 class PartnerRole(StrEnum):
@@ -26,6 +28,7 @@ class Partner(Base):
     __table_args__ = (
         Index(None, "email", unique=True, postgresql_where=text("NOT is_erased")),
         Index(None, "status", "submitted_at", "id"),
+        build_trigram_index("search_text"),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
@@ -37,6 +40,7 @@ class Partner(Base):
     is_email_confirmed: Mapped[bool] = mapped_column(default=False)
     city: Mapped[str]
     licence_no: Mapped[str | None]
+    search_text: Mapped[str]
     role: Mapped[PartnerRole]
     status: Mapped[PartnerStatus]
     rejection_reason: Mapped[str | None]
@@ -52,3 +56,16 @@ class Partner(Base):
     @property
     def is_operator(self) -> bool:
         return self.role == PartnerRole.OPERATOR
+
+
+@listens_for(Partner, "before_insert")
+@listens_for(Partner, "before_update")
+def _update_search_text(_mapper: object, _connection: object, partner: Partner) -> None:
+    partner.search_text = build_search_text(
+        partner.full_name,
+        partner.business_name,
+        partner.phone,
+        partner.email,
+        partner.city,
+        partner.licence_no,
+    )

@@ -1,29 +1,16 @@
 from uuid import UUID
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from motoboli.core.errors import ConflictError, NotFoundError
 from motoboli.core.pagination import RowPage, SortOrder, fetch_page
-from motoboli.core.text import SEPARATORS, normalize_phone, normalize_search_term
+from motoboli.core.text import normalize_phone, normalize_search_term
 from motoboli.partners.models import Partner, PartnerRole, PartnerStatus
 from motoboli.partners.schemas import PartnerListQuery
 
 LOCK_PARTNERS = (
     select(Partner).with_for_update(key_share=True).execution_options(populate_existing=True)
-)
-SEARCHABLE_FIELDS = func.concat_ws(
-    "|",
-    Partner.full_name,
-    Partner.business_name,
-    Partner.phone,
-    Partner.email,
-    Partner.city,
-    Partner.licence_no,
-)
-# Normalised as normalize_search_term normalises each word, so punctuation never matters.
-SEARCH_TEXT = func.regexp_replace(
-    func.pg_catalog.normalize(SEARCHABLE_FIELDS, "NFKC"), SEPARATORS.pattern, "", "g"
 )
 
 
@@ -63,7 +50,7 @@ async def list_partners(session: AsyncSession, query: PartnerListQuery) -> RowPa
     )
     for word in _split_search_words(query.search or ""):
         term = normalize_search_term(word)
-        statement = statement.where(SEARCH_TEXT.icontains(term, autoescape=True))
+        statement = statement.where(Partner.search_text.contains(term, autoescape=True))
     order = SortOrder(
         Partner.submitted_at, Partner.id, descending=query.status != PartnerStatus.PENDING
     )

@@ -3,11 +3,11 @@ from enum import StrEnum, auto
 from uuid import UUID
 
 from pydantic import JsonValue
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from motoboli.core.models import Base
+from motoboli.core.models import Base, build_trigram_index
 from motoboli.media.models import Media
 
 
@@ -21,20 +21,18 @@ class FuelType(StrEnum):
 class Vehicle(Base):
     __tablename__ = "vehicles"
     __table_args__ = (
-        Index(
-            None,
-            "search_text",
-            postgresql_using="gin",
-            postgresql_ops={"search_text": "gin_trgm_ops"},
-        ),
+        build_trigram_index("search_text"),
+        Index("vehicles_make_idx", text("lower(make)")),
+        Index("vehicles_city_idx", text("lower(city)")),
+        Index(None, "created_at", postgresql_where=text("NOT was_listed")),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
     make: Mapped[str]
     model: Mapped[str]
     variant: Mapped[str | None]
-    year: Mapped[int]
-    kilometres: Mapped[int]
+    year: Mapped[int] = mapped_column(index=True)
+    kilometres: Mapped[int] = mapped_column(index=True)
     fuel_type: Mapped[FuelType]
     city: Mapped[str]
     state: Mapped[str]
@@ -42,10 +40,10 @@ class Vehicle(Base):
     registration_year: Mapped[int | None]
     # The JSON form of vehicles.inspection.Inspection.
     inspection: Mapped[dict[str, JsonValue]] = mapped_column(JSONB)
-    # Make, model, variant and city, each passed through normalize_search_term.
     search_text: Mapped[str]
     # Make and model, normalised, so that different spellings of one model compare equal.
     model_key: Mapped[str] = mapped_column(index=True)
+    was_listed: Mapped[bool] = mapped_column(default=False)
     version: Mapped[int]
     created_by: Mapped[UUID] = mapped_column(ForeignKey("partners.id"))
     created_at: Mapped[datetime]

@@ -2,11 +2,10 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
-from motoboli.auctions.models import Auction
 from motoboli.core.errors import NotFoundError
 from motoboli.vehicles.models import Vehicle
 
@@ -26,7 +25,5 @@ async def get_vehicle(session: AsyncSession, vehicle_id: UUID, *, lock: bool = F
 async def lock_unlisted_vehicles(
     session: AsyncSession, created_before: datetime
 ) -> Sequence[Vehicle]:
-    statement = SELECT_VEHICLES.where(
-        Vehicle.created_at <= created_before, ~exists().where(Auction.vehicle_id == Vehicle.id)
-    )
+    statement = SELECT_VEHICLES.where(Vehicle.created_at <= created_before, ~Vehicle.was_listed)
     return (await session.scalars(statement.with_for_update(skip_locked=True))).all()

@@ -8,7 +8,7 @@ from motoboli.auctions.rules import has_started
 from motoboli.audit.service import record_action
 from motoboli.core.clock import Clock
 from motoboli.core.errors import ConflictError
-from motoboli.core.text import normalize_search_term
+from motoboli.core.text import build_search_text, normalize_search_term
 from motoboli.idempotency.service import claim_idempotency_key
 from motoboli.media.models import MediaKind
 from motoboli.partners.models import Partner
@@ -82,6 +82,5 @@ def _apply_input(vehicle: Vehicle, values: VehicleInput, now: datetime) -> None:
         setattr(vehicle, field_name, getattr(values, field_name))
     if "inspection" in values.model_fields_set:
         vehicle.inspection = values.inspection.model_dump(mode="json")
-    searchable_values = (values.make, values.model, values.variant or "", values.city)
-    vehicle.search_text = " ".join(map(normalize_search_term, searchable_values))
+    vehicle.search_text = build_search_text(values.make, values.model, values.variant, values.city)
     vehicle.model_key = normalize_search_term(values.make + values.model)
