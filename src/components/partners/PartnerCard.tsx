@@ -44,6 +44,7 @@ export function PartnerCard({
           label={t('licence')}
           value={partner.licenceNo ?? t('notGiven')}
           selectable
+          wrap
         />
         <ContactRows partner={partner} />
         <EmailStatusRow

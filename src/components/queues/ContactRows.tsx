@@ -33,7 +33,12 @@ export function ContactRows({ partner }: ContactRowsProps): ReactElement {
           onPress={() => callPhone(partner.phone)}
         />
       </Row>
-      <DetailRow label={t('card.email')} value={partner.email} selectable />
+      <DetailRow
+        label={t('card.email')}
+        value={partner.email}
+        selectable
+        wrap
+      />
     </>
   );
 }

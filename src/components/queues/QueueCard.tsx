@@ -67,7 +67,6 @@ export function QueueCard({
 }
 
 const styles = StyleSheet.create({
-  // A badge that would leave the names less than flexBasis moves below them.
-  names: { flexBasis: 120, flexGrow: 1 },
+  names: { maxWidth: '100%', flexGrow: 1 },
   action: { flexBasis: '45%', flexGrow: 1, paddingHorizontal: spacing.sm },
 });

@@ -64,6 +64,7 @@ export function TransferCard({
         <DetailRow
           label={t('transfers.claimedUtr')}
           value={transfer.claimedUtr ?? t('transfers.notReported')}
+          wrap
         />
       </RequestPanel>
     </QueueCard>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ForegroundTone } from '../../theme/themes';
+import { spacing } from '../../theme/tokens';
 import { Row } from './Row';
 import { Text } from './Text';
 
@@ -13,6 +14,8 @@ interface DetailRowProps {
   isTotal?: boolean;
   /** Lets the user copy `value`. */
   selectable?: boolean;
+  /** Moves a `value` that does not fit beside `label` to its own line. */
+  wrap?: boolean;
 }
 
 export function DetailRow({
@@ -21,9 +24,10 @@ export function DetailRow({
   valueTone,
   isTotal = false,
   selectable,
+  wrap = false,
 }: DetailRowProps): ReactElement {
   return (
-    <Row accessible gap="md" align="baseline">
+    <Row accessible align="baseline" wrap={wrap}>
       <Text
         variant={isTotal ? 'bodyStrong' : 'body'}
         tone={isTotal ? 'neutral' : 'muted'}
@@ -36,7 +40,7 @@ export function DetailRow({
         tone={valueTone}
         align="right"
         selectable={selectable}
-        style={styles.value}
+        style={wrap ? styles.wrappingValue : styles.value}
       >
         {value}
       </Text>
@@ -45,6 +49,7 @@ export function DetailRow({
 }
 
 const styles = StyleSheet.create({
-  label: { maxWidth: '56%' },
+  label: { maxWidth: '56%', marginRight: spacing.md },
   value: { flex: 1, minWidth: 0 },
+  wrappingValue: { flexGrow: 1, maxWidth: '100%' },
 });
