@@ -17,6 +17,38 @@ import { BANK_ACCOUNT } from './support/wallet';
 const SECONDS_PER_HOUR = 3_600;
 const SECONDS_PER_WEEK = 604_800;
 
+/** Mirrors the server's format, because the fake checkout shows no reference. */
+function getPaymentReference({ id }: TopUpDetail): string {
+  return `MB${id.replaceAll('-', '').slice(0, 12)}`;
+}
+
+test('an operator finds a transfer by its reference and credits it', async ({
+  createPartner,
+  operator,
+  openApp,
+}) => {
+  const partner = await createPartner({
+    businessName: 'Bhima Motors',
+    balance: 0,
+  });
+  const topUp = await partner.api.post<TopUpDetail>('/top-ups', {
+    amount: 25_000,
+  });
+  const page = await openApp(operator);
+
+  await openRequests(page, 'Transfers');
+  await page.getByLabel('Search transfers').fill(getPaymentReference(topUp));
+  await pressCardButton(page, 'Bhima Motors', 'Confirm');
+  await submitDialog(page, 'Credit wallet', {
+    UTR: '700555000111',
+    'Amount received': '25,000',
+  });
+
+  await expect(page.getByText('Credited', { exact: true })).toBeVisible();
+  const wallet = await partner.api.get<WalletSummary>('/wallet');
+  expect(wallet.available).toBe(25_000);
+});
+
 test('an operator completes a withdrawal with its UTR', async ({
   createPartner,
   operator,
