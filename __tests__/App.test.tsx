@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { TOAST_DURATION_MS } from '../src/components/common/ToastHost';
 import { OFFLINE_PROBE_INTERVAL_MS } from '../src/config/network';
-import { selectServerOffsetMs } from '../src/store/serverClockSlice';
+import { selectServerOffsetMs } from '../src/store/network/serverClockSlice';
 import { setAppState } from './support/appState';
 import { buildNotification } from './support/factories/notifications';
 import { buildPartner } from './support/factories/partners';

@@ -4,15 +4,15 @@ import { AppProviders, type AppProvidersProps } from './AppProviders';
 import { ErrorBoundary } from './components/common/ErrorBoundary';
 import { OfflineBannerHost } from './components/common/OfflineBannerHost';
 import { ThemedStatusBar } from './components/common/ThemedStatusBar';
-import { useAppLifecycle } from './hooks/useAppLifecycle';
-import { useConnectivityMonitor } from './hooks/useConnectivityMonitor';
-import { useRealtimeUpdates } from './hooks/useRealtimeUpdates';
+import { useAppLifecycle } from './hooks/lifecycle/useAppLifecycle';
+import { useConnectivityMonitor } from './hooks/lifecycle/useConnectivityMonitor';
+import { useRealtimeUpdates } from './hooks/lifecycle/useRealtimeUpdates';
 import { useAppSelector } from './hooks/useStore';
 import { AppNavigation } from './navigation/AppNavigation';
 import { api } from './services/api';
 import type { ServiceOptions } from './services/serviceContext';
-import { selectAuthStatus } from './store/authSlice';
 import { createStore } from './store/createStore';
+import { selectAuthStatus } from './store/session/authSlice';
 
 type AppProps = ServiceOptions & Pick<AppProvidersProps, 'InsetsProvider'>;
 

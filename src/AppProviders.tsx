@@ -9,8 +9,8 @@ import type { DeviceAdapters } from './device/types';
 import { ApiUrlContext } from './hooks/useMediaUrl';
 import { useAppSelector } from './hooks/useStore';
 import { i18n } from './locales/i18n';
-import { selectThemePreference } from './store/appearanceSlice';
 import type { AppStore } from './store/createStore';
+import { selectThemePreference } from './store/ui/appearanceSlice';
 import { ThemeProvider } from './theme/ThemeProvider';
 
 export interface AppProvidersProps extends PropsWithChildren {

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { signOut, startSession } from '../../src/store/sessionThunks';
+import { signOut, startSession } from '../../src/store/session/sessionThunks';
 import { buildOperator, buildPartner } from '../support/factories/partners';
 import { FakeApi } from '../support/FakeApi';
 import { createFakeDevice } from '../support/fakeDevice';

@@ -1,6 +1,6 @@
 import type { PartnerProfile } from '../../src/services/generatedApi';
 import { createStore, type AppStore } from '../../src/store/createStore';
-import { startSession } from '../../src/store/sessionThunks';
+import { startSession } from '../../src/store/session/sessionThunks';
 import { buildPartner } from './factories/partners';
 import { FakeApi } from './FakeApi';
 import { createFakeDevice, type FakeDevice } from './fakeDevice';

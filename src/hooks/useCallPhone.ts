@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useDevice } from '../device/DeviceContext';
-import { toastShown } from '../store/toastsSlice';
+import { toastShown } from '../store/ui/toastsSlice';
 import { formatPhone } from '../utils/text';
 import { useAppDispatch } from './useStore';
 

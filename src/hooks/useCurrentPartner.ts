@@ -1,5 +1,5 @@
 import type { PartnerProfile } from '../services/generatedApi';
-import { selectPartner } from '../store/accountSlice';
+import { selectPartner } from '../store/session/accountSlice';
 import { useAppSelector } from './useStore';
 
 /** Returns the signed-in partner or operator. */

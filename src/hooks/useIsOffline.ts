@@ -1,4 +1,4 @@
-import { selectIsOffline } from '../store/connectivitySlice';
+import { selectIsOffline } from '../store/network/connectivitySlice';
 import { useAppSelector } from './useStore';
 
 export function useIsOffline(): boolean {

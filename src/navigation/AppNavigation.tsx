@@ -4,8 +4,14 @@ import type { ReactElement } from 'react';
 import { ToastHost } from '../components/common/ToastHost';
 import { useAppSelector } from '../hooks/useStore';
 import { AccountLoadingScreen } from '../screens/auth/AccountLoadingScreen';
-import { selectAccessLevel, selectIsVerified } from '../store/accountSlice';
-import { selectAuthStatus, selectSignOutMessage } from '../store/authSlice';
+import {
+  selectAccessLevel,
+  selectIsVerified,
+} from '../store/session/accountSlice';
+import {
+  selectAuthStatus,
+  selectSignOutMessage,
+} from '../store/session/authSlice';
 import { navigationRef } from './navigationRef';
 import { RootNavigator } from './RootNavigator';
 import { useAuctionLinks } from './useAuctionLinks';

@@ -21,7 +21,7 @@ import { NotificationsScreen } from '../screens/profile/NotificationsScreen';
 import { AddFundsScreen } from '../screens/wallet/AddFundsScreen';
 import { CheckoutScreen } from '../screens/wallet/CheckoutScreen';
 import { WithdrawScreen } from '../screens/wallet/WithdrawScreen';
-import type { AccessLevel } from '../store/accountSlice';
+import type { AccessLevel } from '../store/session/accountSlice';
 import { OperatorTabs, PartnerTabs } from './TabNavigators';
 import type { RootStackParamList } from './types';
 

@@ -5,7 +5,7 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePollingOptions } from '../hooks/usePollingOptions';
+import { usePollingOptions } from '../hooks/queries/usePollingOptions';
 import { AuctionsScreen } from '../screens/auctions/AuctionsScreen';
 import { MyBidsScreen } from '../screens/bids/MyBidsScreen';
 import { OperatorScreen } from '../screens/operator/OperatorScreen';

@@ -11,20 +11,20 @@ import {
   createServiceContext,
   type ServiceOptions,
 } from '../services/serviceContext';
-import { partnerSignedIn } from './accountSlice';
-import { appBackgrounded } from './appStateSlice';
-import { sessionEnded } from './authSlice';
-import { addAuctionListeners } from './listeners/auctionListeners';
-import { addOfflineCacheListeners } from './listeners/offlineCacheListeners';
-import { addRefreshListeners } from './listeners/refreshListeners';
-import { addSessionListeners } from './listeners/sessionListeners';
-import { addUploadListeners } from './listeners/uploadListeners';
-import { draftStepChanged, newDraftReset } from './listingDraftsSlice';
+import { addAuctionListeners } from './cache/auctionListeners';
+import { addOfflineCacheListeners } from './cache/offlineCacheListeners';
+import { draftStepChanged, newDraftReset } from './listing/listingDraftsSlice';
+import { addUploadListeners } from './listing/uploadListeners';
+import { uploadQueued, uploadRemoved } from './listing/uploadsSlice';
+import { addRefreshListeners } from './network/refreshListeners';
 import { createPersistConfig } from './persistConfig';
 import { rootReducer } from './rootReducer';
-import { restoreSession } from './sessionThunks';
+import { partnerSignedIn } from './session/accountSlice';
+import { sessionEnded } from './session/authSlice';
+import { addSessionListeners } from './session/sessionListeners';
+import { restoreSession } from './session/sessionThunks';
 import type { AppDispatch, RootState } from './types';
-import { uploadQueued, uploadRemoved } from './uploadsSlice';
+import { appBackgrounded } from './ui/appStateSlice';
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 

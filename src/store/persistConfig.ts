@@ -1,8 +1,8 @@
 import type { PersistConfig } from 'redux-persist';
 
 import type { KeyValueStorage } from '../device/types';
+import { uploadsTransform } from './listing/uploadsSlice';
 import type { RootState } from './types';
-import { uploadsTransform } from './uploadsSlice';
 
 /** Increase this when a persisted slice or a cached response changes shape. */
 const STORAGE_VERSION = 1;

@@ -1,18 +1,18 @@
 import { combineSlices } from '@reduxjs/toolkit';
 
 import { api } from '../services/api';
-import { accountSlice } from './accountSlice';
-import { appearanceSlice } from './appearanceSlice';
-import { appStateSlice } from './appStateSlice';
-import { authSlice } from './authSlice';
-import { confirmationCodeSlice } from './confirmationCodeSlice';
-import { connectivitySlice } from './connectivitySlice';
-import { listingDraftsSlice } from './listingDraftsSlice';
-import { offlineCacheSlice } from './offlineCacheSlice';
-import { serverClockSlice } from './serverClockSlice';
-import { toastsSlice } from './toastsSlice';
-import { uploadsSlice } from './uploadsSlice';
-import { topUpSlice } from './topUpSlice';
+import { offlineCacheSlice } from './cache/offlineCacheSlice';
+import { listingDraftsSlice } from './listing/listingDraftsSlice';
+import { uploadsSlice } from './listing/uploadsSlice';
+import { connectivitySlice } from './network/connectivitySlice';
+import { serverClockSlice } from './network/serverClockSlice';
+import { accountSlice } from './session/accountSlice';
+import { authSlice } from './session/authSlice';
+import { confirmationCodeSlice } from './session/confirmationCodeSlice';
+import { appearanceSlice } from './ui/appearanceSlice';
+import { appStateSlice } from './ui/appStateSlice';
+import { toastsSlice } from './ui/toastsSlice';
+import { topUpSlice } from './ui/topUpSlice';
 
 export const rootReducer = combineSlices(
   api,

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import * as formatVehicle from '../../../src/utils/formatVehicle';
+import * as formatVehicle from '../../../src/utils/format/formatVehicle';
 import {
   buildAuction,
   buildAuctionEvent,

@@ -2,7 +2,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { ComponentProps } from 'react';
 
 import { CameraModal } from '../../../src/components/camera/CameraModal';
-import { appBackgrounded, appResumed } from '../../../src/store/appStateSlice';
+import {
+  appBackgrounded,
+  appResumed,
+} from '../../../src/store/ui/appStateSlice';
 import {
   buildLocalPhoto,
   buildLocalVideo,

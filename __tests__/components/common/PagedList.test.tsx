@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { PagedList } from '../../../src/components/common/PagedList';
-import { usePollingOptions } from '../../../src/hooks/usePollingOptions';
+import { usePollingOptions } from '../../../src/hooks/queries/usePollingOptions';
 import { api } from '../../../src/services/api';
 import { buildAuction } from '../../support/factories/auctions';
 import { buildPage } from '../../support/factories/pages';

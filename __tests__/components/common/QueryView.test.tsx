@@ -3,7 +3,7 @@ import { Text } from 'react-native';
 
 import { OfflineBannerHost } from '../../../src/components/common/OfflineBannerHost';
 import { QueryView } from '../../../src/components/common/QueryView';
-import { usePollingOptions } from '../../../src/hooks/usePollingOptions';
+import { usePollingOptions } from '../../../src/hooks/queries/usePollingOptions';
 import { api } from '../../../src/services/api';
 import { buildWallet } from '../../support/factories/wallet';
 import { FakeApi } from '../../support/FakeApi';

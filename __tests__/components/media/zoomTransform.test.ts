@@ -1,7 +1,7 @@
 import {
   clampTransform,
   IDENTITY_TRANSFORM,
-  MAX_ZOOM_SCALE,
+  MAXIMUM_ZOOM_SCALE,
   zoomAtPoint,
 } from '../../../src/components/media/zoomTransform';
 
@@ -18,7 +18,7 @@ it('keeps the detail under the focal point in position', () => {
 
 it('limits the scale', () => {
   expect(zoomAtPoint(IDENTITY_TRANSFORM, 50, FOCAL_POINT, FRAME).scale).toBe(
-    MAX_ZOOM_SCALE,
+    MAXIMUM_ZOOM_SCALE,
   );
 });
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { selectThemePreference } from '../../../src/store/appearanceSlice';
+import { selectThemePreference } from '../../../src/store/ui/appearanceSlice';
 import { buildOperator, buildPartner } from '../../support/factories/partners';
 import { FakeApi } from '../../support/FakeApi';
 import { getCurrentRoute, renderApp } from '../../support/renderApp';

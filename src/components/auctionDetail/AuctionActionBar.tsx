@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useServerTimeSelector } from '../../hooks/useServerTime';
+import { useServerTimeSelector } from '../../hooks/time/useServerTime';
 import type { AuctionDetail } from '../../services/generatedApi';
 import type { BidMode } from '../bids/bidOffer';
 import { BottomBar } from '../ui/BottomBar';

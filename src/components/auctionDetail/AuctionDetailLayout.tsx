@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { usePullToRefresh } from '../../hooks/queries/usePullToRefresh';
 import type { AuctionDetail } from '../../services/generatedApi';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { AuctionDetail } from '../../services/generatedApi';
 import type { Tone } from '../../theme/tokens';
-import { formatRupees } from '../../utils/formatNumber';
+import { formatRupees } from '../../utils/format/formatNumber';
 import { Banner } from '../ui/Banner';
 import type { IconName } from '../ui/Icon';
 import { getAuctionResult, type AuctionResult } from './auctionResult';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useCurrentPartner } from '../../hooks/useCurrentPartner';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import type { AuctionDetail } from '../../services/generatedApi';
-import { formatRupees } from '../../utils/formatNumber';
+import { formatRupees } from '../../utils/format/formatNumber';
 import type { BidMode } from '../bids/bidOffer';
 import { OfflineBidNote } from '../bids/OfflineBidNote';
 import { BottomBar } from '../ui/BottomBar';

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useGetServerTime } from '../../hooks/useServerTime';
+import { useGetServerTime } from '../../hooks/time/useServerTime';
 import type { AuctionDetail } from '../../services/generatedApi';
 import { spacing } from '../../theme/tokens';
-import { formatInlineDateTime } from '../../utils/formatDate';
+import { formatInlineDateTime } from '../../utils/format/formatDate';
 import { Badge } from '../ui/Badge';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { useCountdown } from '../../hooks/useCountdown';
-import { formatCountdown } from '../../utils/formatDuration';
+import { useCountdown } from '../../hooks/time/useCountdown';
+import { formatCountdown } from '../../utils/format/formatDuration';
 import { Column } from '../ui/Column';
 import { Text } from '../ui/Text';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { AuctionDetail } from '../../services/generatedApi';
-import { formatRupees } from '../../utils/formatNumber';
+import { formatRupees } from '../../utils/format/formatNumber';
 import { BidStatusBadge } from '../auctions/BidStatusBadge';
 import { Card } from '../ui/Card';
 import { Column } from '../ui/Column';

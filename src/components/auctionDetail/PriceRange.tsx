@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AuctionDetail } from '../../services/generatedApi';
-import { LabeledAmount } from '../bids/LabeledAmount';
+import { LabeledAmount } from '../common/LabeledAmount';
 import { Column } from '../ui/Column';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Row } from '../ui/Row';

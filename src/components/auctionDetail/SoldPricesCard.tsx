@@ -3,9 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { api } from '../../services/api';
 import type { AuctionDetail } from '../../services/generatedApi';
-import { formatDay } from '../../utils/formatDate';
-import { formatKilometres, formatRupees } from '../../utils/formatNumber';
-import { formatVehicleName } from '../../utils/formatVehicle';
+import { formatDay } from '../../utils/format/formatDate';
+import {
+  formatKilometres,
+  formatRupees,
+} from '../../utils/format/formatNumber';
+import { formatVehicleName } from '../../utils/format/formatVehicle';
 import { Card } from '../ui/Card';
 import { Column } from '../ui/Column';
 import { Divider } from '../ui/Divider';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import type { VehicleDetail } from '../../services/generatedApi';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { groupDigits } from '../../utils/formatNumber';
+import { groupDigits } from '../../utils/format/formatNumber';
 import { Icon, type IconName } from '../ui/Icon';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';

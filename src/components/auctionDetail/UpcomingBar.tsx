@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useServerTimeSelector } from '../../hooks/useServerTime';
-import { formatDay, formatTime } from '../../utils/formatDate';
+import { useServerTimeSelector } from '../../hooks/time/useServerTime';
+import { formatDay, formatTime } from '../../utils/format/formatDate';
 import { BottomBar } from '../ui/BottomBar';
 import { Column } from '../ui/Column';
 import { Row } from '../ui/Row';

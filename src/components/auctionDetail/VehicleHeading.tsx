@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AuctionDetail } from '../../services/generatedApi';
-import { formatVehicleName } from '../../utils/formatVehicle';
+import { formatVehicleName } from '../../utils/format/formatVehicle';
 import { Column } from '../ui/Column';
 import { Text } from '../ui/Text';
 

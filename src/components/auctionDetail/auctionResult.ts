@@ -1,5 +1,8 @@
+import {
+  getAuctionPhase,
+  type AuctionPhase,
+} from '../../services/auctionPhase';
 import type { AuctionSummary } from '../../services/generatedApi';
-import { getAuctionPhase, type AuctionPhase } from '../../utils/auctionPhase';
 
 export type AuctionResult = 'won' | 'lost' | 'sold' | 'unsold' | 'cancelled';
 

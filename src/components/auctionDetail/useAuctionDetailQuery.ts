@@ -2,12 +2,12 @@ import {
   LIST_POLLING_INTERVAL_MS,
   LIVE_AUCTION_POLLING_INTERVAL_MS,
 } from '../../config/network';
-import { usePollingOptions } from '../../hooks/usePollingOptions';
-import { useServerTimeSelector } from '../../hooks/useServerTime';
+import { usePollingOptions } from '../../hooks/queries/usePollingOptions';
+import { useServerTimeSelector } from '../../hooks/time/useServerTime';
 import { api } from '../../services/api';
+import type { AuctionPhase } from '../../services/auctionPhase';
 import type { AuctionDetail } from '../../services/generatedApi';
 import type { QueryResult } from '../../services/queryResult';
-import type { AuctionPhase } from '../../utils/auctionPhase';
 import { getViewerPhase } from './auctionResult';
 
 const POLLING_INTERVALS_MS: Record<AuctionPhase, number> = {

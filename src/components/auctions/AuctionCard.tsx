@@ -7,7 +7,7 @@ import { spacing } from '../../theme/tokens';
 import {
   formatVehicleName,
   formatVehicleSummary,
-} from '../../utils/formatVehicle';
+} from '../../utils/format/formatVehicle';
 import { Card } from '../ui/Card';
 import { Column } from '../ui/Column';
 import { Divider } from '../ui/Divider';

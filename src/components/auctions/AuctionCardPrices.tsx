@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AuctionSummary } from '../../services/generatedApi';
-import { formatRupees } from '../../utils/formatNumber';
+import { formatRupees } from '../../utils/format/formatNumber';
 import { Column } from '../ui/Column';
 import { FlashOnChange } from '../ui/FlashOnChange';
 import { Row } from '../ui/Row';

@@ -2,7 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useCountdownRefetch } from '../../hooks/useCountdownRefetch';
+import { useCountdownRefetch } from '../../hooks/queries/useCountdownRefetch';
 import type { AuctionSummary } from '../../services/generatedApi';
 import type { PagedQueryResult } from '../../services/queryResult';
 import { sizes } from '../../theme/tokens';

@@ -7,7 +7,7 @@ import { radii } from '../../theme/tokens';
 import {
   formatVehicleName,
   formatVehicleSummary,
-} from '../../utils/formatVehicle';
+} from '../../utils/format/formatVehicle';
 import { Column } from '../ui/Column';
 import { RemoteImage } from '../ui/RemoteImage';
 import { Row } from '../ui/Row';

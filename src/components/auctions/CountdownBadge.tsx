@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { useServerTimeSelector } from '../../hooks/useServerTime';
+import { useServerTimeSelector } from '../../hooks/time/useServerTime';
 import {
   getAuctionPhase,
   type AuctionPhase,
   type AuctionTiming,
-} from '../../utils/auctionPhase';
-import { formatCountdown } from '../../utils/formatDuration';
+} from '../../services/auctionPhase';
+import { formatCountdown } from '../../utils/format/formatDuration';
 import { Badge, type BadgeTone } from '../ui/Badge';
 import type { IconName } from '../ui/Icon';
 

@@ -7,7 +7,7 @@ import { useAppDispatch } from '../../hooks/useStore';
 import { api } from '../../services/api';
 import { getErrorMessage } from '../../services/apiError';
 import type { AuctionSummary } from '../../services/generatedApi';
-import { toastShown } from '../../store/toastsSlice';
+import { toastShown } from '../../store/ui/toastsSlice';
 import { useTheme } from '../../theme/useTheme';
 import { IconButton } from '../ui/IconButton';
 

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useDebouncedValue } from '../../hooks/forms/useDebouncedValue';
 import type { ListAuctionsApiArg } from '../../services/generatedApi';
 import {
   DEFAULT_FILTERS,

@@ -3,7 +3,7 @@ import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
 
-import type { RegistrationValues } from '../../utils/partnerSchemas';
+import type { RegistrationValues } from '../../utils/schemas/partnerSchemas';
 import { FormTextField } from '../ui/FormTextField';
 import { EmailField } from './EmailField';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppDispatch } from '../../hooks/useStore';
 import { getErrorMessage } from '../../services/apiError';
 import type { PartnerProfile } from '../../services/generatedApi';
-import { toastShown } from '../../store/toastsSlice';
+import { toastShown } from '../../store/ui/toastsSlice';
 import { Button } from '../ui/Button';
 
 interface RefreshStatusButtonProps {

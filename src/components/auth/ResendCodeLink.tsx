@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCountdown } from '../../hooks/useCountdown';
-import { useGetServerTime } from '../../hooks/useServerTime';
+import { useCountdown } from '../../hooks/time/useCountdown';
+import { useGetServerTime } from '../../hooks/time/useServerTime';
 import { api } from '../../services/api';
-import { formatCountdown } from '../../utils/formatDuration';
+import { formatCountdown } from '../../utils/format/formatDuration';
 import { ErrorBanner } from '../common/ErrorBanner';
 import { Banner } from '../ui/Banner';
 import { Column } from '../ui/Column';

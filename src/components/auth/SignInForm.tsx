@@ -4,10 +4,10 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { useFormSubmission } from '../../hooks/forms/useFormSubmission';
 import { api } from '../../services/api';
 import { getResponseError } from '../../services/apiError';
-import { emailSchema } from '../../utils/emailSchema';
+import { emailSchema } from '../../utils/schemas/emailSchema';
 import { ErrorBanner } from '../common/ErrorBanner';
 import { Button } from '../ui/Button';
 import { Column } from '../ui/Column';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useGetServerTime } from '../../hooks/useServerTime';
-import { formatDateTime } from '../../utils/formatDate';
+import { useGetServerTime } from '../../hooks/time/useServerTime';
+import { formatDateTime } from '../../utils/format/formatDate';
 import { Card } from '../ui/Card';
 import { Timeline } from '../ui/Timeline';
 

@@ -1,13 +1,13 @@
-import { useCurrentPartner } from '../../hooks/useCurrentPartner';
 import {
   useGetServerTime,
   useServerTimeSelector,
-} from '../../hooks/useServerTime';
+} from '../../hooks/time/useServerTime';
+import { useCurrentPartner } from '../../hooks/useCurrentPartner';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import {
   confirmationCodeSent,
   selectCodeSentAtMs,
-} from '../../store/confirmationCodeSlice';
+} from '../../store/session/confirmationCodeSlice';
 
 const CODE_LIFETIME_MS = 10 * 60_000;
 

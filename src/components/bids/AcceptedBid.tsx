@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useGetServerTime } from '../../hooks/useServerTime';
+import { useGetServerTime } from '../../hooks/time/useServerTime';
 import type { AuctionDetail } from '../../services/generatedApi';
 import type { Tone } from '../../theme/tokens';
-import { formatDateTime } from '../../utils/formatDate';
-import { formatRupees } from '../../utils/formatNumber';
+import { formatDateTime } from '../../utils/format/formatDate';
+import { formatRupees } from '../../utils/format/formatNumber';
 import { Column } from '../ui/Column';
 import { DetailRow } from '../ui/DetailRow';
 import type { IconName } from '../ui/Icon';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatRupees } from '../../utils/formatNumber';
+import { formatRupees } from '../../utils/format/formatNumber';
 import { AmountInput } from '../ui/AmountInput';
 import { IconButton } from '../ui/IconButton';
 import type { BidForm } from './useBidForm';

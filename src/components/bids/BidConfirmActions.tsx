@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useHasElapsed } from '../../hooks/useHasElapsed';
+import { useHasElapsed } from '../../hooks/time/useHasElapsed';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { spacing } from '../../theme/tokens';
-import { formatRupees } from '../../utils/formatNumber';
+import { formatRupees } from '../../utils/format/formatNumber';
 import { Button } from '../ui/Button';
 import { Column } from '../ui/Column';
 import { Row } from '../ui/Row';

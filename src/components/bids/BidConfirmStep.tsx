@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AuctionDetail } from '../../services/generatedApi';
-import { formatRupees } from '../../utils/formatNumber';
-import { spellRupees } from '../../utils/spellRupees';
+import { formatRupees } from '../../utils/format/formatNumber';
+import { spellRupees } from '../../utils/format/spellRupees';
 import { Banner } from '../ui/Banner';
 import { Column } from '../ui/Column';
 import { DetailRow } from '../ui/DetailRow';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import type { ResponseError } from '../../services/apiError';
 import type { AuctionDetail } from '../../services/generatedApi';
-import { formatRupees } from '../../utils/formatNumber';
+import { formatRupees } from '../../utils/format/formatNumber';
 import { Button, type ButtonProps } from '../ui/Button';
 import { Column } from '../ui/Column';
 import { OfflineBidNote } from './OfflineBidNote';

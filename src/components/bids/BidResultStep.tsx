@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { AuctionDetail } from '../../services/generatedApi';
 import { spacing } from '../../theme/tokens';
-import { formatRupees } from '../../utils/formatNumber';
+import { formatRupees } from '../../utils/format/formatNumber';
 import { Banner } from '../ui/Banner';
 import { Column } from '../ui/Column';
 import { Spinner } from '../ui/Spinner';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { api } from '../../services/api';
 import type { AuctionDetail } from '../../services/generatedApi';
-import { formatRupees } from '../../utils/formatNumber';
+import { formatRupees } from '../../utils/format/formatNumber';
 import { DetailRow } from '../ui/DetailRow';
 import { SummaryPanel } from '../ui/SummaryPanel';
 import { calculateDeposit } from './bidOffer';

@@ -5,7 +5,7 @@ import { useIsOffline } from '../../hooks/useIsOffline';
 import { api } from '../../services/api';
 import { getErrorMessage } from '../../services/apiError';
 import type { AuctionSummary } from '../../services/generatedApi';
-import { formatRupees } from '../../utils/formatNumber';
+import { formatRupees } from '../../utils/format/formatNumber';
 import { Banner } from '../ui/Banner';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { groupDigits } from '../../utils/formatNumber';
+import { groupDigits } from '../../utils/format/formatNumber';
 import { Chip } from '../ui/Chip';
 import { ChipGroup } from '../ui/ChipGroup';
 import type { BidForm } from './useBidForm';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ResponseError } from '../../services/apiError';
 import type { AuctionDetail, ErrorCode } from '../../services/generatedApi';
-import { formatRupees } from '../../utils/formatNumber';
+import { formatRupees } from '../../utils/format/formatNumber';
 import { Banner } from '../ui/Banner';
 import { DetailRow } from '../ui/DetailRow';
 import { SummaryPanel } from '../ui/SummaryPanel';

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AuctionDetail } from '../../services/generatedApi';
-import { createAmountSchema } from '../../utils/amountSchema';
-import { formatRupees, groupDigits } from '../../utils/formatNumber';
-import { parseAmount } from '../../utils/parseNumber';
+import { formatRupees, groupDigits } from '../../utils/format/formatNumber';
+import { parseAmount } from '../../utils/input/parseNumber';
+import { createAmountSchema } from '../../utils/schemas/amountSchema';
 import {
   getInitialAmount,
   getMinimumAmount,

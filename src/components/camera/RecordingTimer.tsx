@@ -1,10 +1,10 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
-import { MAX_VIDEO_DURATION_SEC } from '../../config/mediaLimits';
-import { formatCountdown } from '../../utils/formatDuration';
+import { MAXIMUM_VIDEO_DURATION_SEC } from '../../config/mediaLimits';
+import { formatCountdown } from '../../utils/format/formatDuration';
 import { Badge } from '../ui/Badge';
 
-const MAX_DURATION_MS = MAX_VIDEO_DURATION_SEC * 1000;
+const MAXIMUM_DURATION_MS = MAXIMUM_VIDEO_DURATION_SEC * 1000;
 
 /** Shows the time since it mounted. */
 export function RecordingTimer(): ReactElement {
@@ -18,8 +18,8 @@ export function RecordingTimer(): ReactElement {
     return () => clearInterval(intervalId);
   }, []);
 
-  const elapsedMs = Math.min(elapsedSec * 1000, MAX_DURATION_MS);
-  const label = `${formatCountdown(elapsedMs)} / ${formatCountdown(MAX_DURATION_MS)}`;
+  const elapsedMs = Math.min(elapsedSec * 1000, MAXIMUM_DURATION_MS);
+  const label = `${formatCountdown(elapsedMs)} / ${formatCountdown(MAXIMUM_DURATION_MS)}`;
 
   return <Badge tone="urgent" icon="record" label={label} isTabular />;
 }

@@ -3,7 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { useDevice } from '../../device/DeviceContext';
 import type { PermissionStatus } from '../../device/types';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectIsAppActive } from '../../store/appStateSlice';
+import { selectIsAppActive } from '../../store/ui/appStateSlice';
 
 export interface CameraPermissionState {
   /** null until the first request has been answered. */

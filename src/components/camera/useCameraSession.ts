@@ -1,6 +1,6 @@
 import { useCallback, useRef, useState } from 'react';
 
-import { MAX_VIDEO_DURATION_SEC } from '../../config/mediaLimits';
+import { MAXIMUM_VIDEO_DURATION_SEC } from '../../config/mediaLimits';
 import type {
   CameraErrorReason,
   CameraViewfinderHandle,
@@ -9,7 +9,7 @@ import type {
   MediaKind,
 } from '../../device/types';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectIsAppActive } from '../../store/appStateSlice';
+import { selectIsAppActive } from '../../store/ui/appStateSlice';
 
 export interface CameraSession {
   mode: MediaKind;
@@ -61,7 +61,7 @@ export function useCameraSession(
       const media =
         mode === 'photo'
           ? await viewfinder.takePhoto()
-          : await viewfinder.startRecording(MAX_VIDEO_DURATION_SEC);
+          : await viewfinder.startRecording(MAXIMUM_VIDEO_DURATION_SEC);
       setCapturedMedia(previousMedia => [...previousMedia, media]);
       setCaptureStatus('idle');
       onCapture(media);

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch } from '../../hooks/useStore';
 import { api } from '../../services/api';
-import { offlineCacheCleared } from '../../store/offlineCacheSlice';
+import { offlineCacheCleared } from '../../store/cache/offlineCacheSlice';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';
 

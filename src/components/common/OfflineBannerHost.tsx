@@ -11,11 +11,11 @@ import {
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 
+import { DataTimeContext } from '../../hooks/queries/useQueryFreshness';
+import { useGetServerTime } from '../../hooks/time/useServerTime';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { DataTimeContext } from '../../hooks/useQueryFreshness';
-import { useGetServerTime } from '../../hooks/useServerTime';
 import { sizes, spacing } from '../../theme/tokens';
-import { formatInlineDateTime } from '../../utils/formatDate';
+import { formatInlineDateTime } from '../../utils/format/formatDate';
 import { Banner } from '../ui/Banner';
 
 /** Draws the offline banner over every screen and adds its height to their top inset. */

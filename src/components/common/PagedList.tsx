@@ -14,8 +14,8 @@ import {
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { useQueryFreshness } from '../../hooks/useQueryFreshness';
+import { usePullToRefresh } from '../../hooks/queries/usePullToRefresh';
+import { useQueryFreshness } from '../../hooks/queries/useQueryFreshness';
 import {
   getItemKey,
   getUniqueItems,

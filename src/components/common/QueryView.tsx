@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { useQueryFreshness } from '../../hooks/useQueryFreshness';
+import { useQueryFreshness } from '../../hooks/queries/useQueryFreshness';
 import type { QueryResult } from '../../services/queryResult';
 import { QueryFallback } from './QueryFallback';
 import { StaleMarker } from './StaleMarker';

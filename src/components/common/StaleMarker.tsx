@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
+import { useGetServerTime } from '../../hooks/time/useServerTime';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { useGetServerTime } from '../../hooks/useServerTime';
 import { getDataTime, type QueryResult } from '../../services/queryResult';
-import { formatInlineDateTime } from '../../utils/formatDate';
+import { formatInlineDateTime } from '../../utils/format/formatDate';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';

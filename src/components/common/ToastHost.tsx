@@ -9,7 +9,7 @@ import {
   selectToasts,
   toastDismissed,
   type ToastItem,
-} from '../../store/toastsSlice';
+} from '../../store/ui/toastsSlice';
 import { sizes, spacing } from '../../theme/tokens';
 import { Column } from '../ui/Column';
 import { Toast } from '../ui/Toast';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch } from '../../hooks/useStore';
 import { api } from '../../services/api';
-import { toastShown } from '../../store/toastsSlice';
+import { toastShown } from '../../store/ui/toastsSlice';
 import { ErrorBanner } from '../common/ErrorBanner';
 import { Button } from '../ui/Button';
 

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useServerTimeSelector } from '../../hooks/useServerTime';
+import { useServerTimeSelector } from '../../hooks/time/useServerTime';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectAccessLevel } from '../../store/accountSlice';
-import { formatDate } from '../../utils/formatDate';
+import { selectAccessLevel } from '../../store/session/accountSlice';
+import { formatDate } from '../../utils/format/formatDate';
 import { Badge } from '../ui/Badge';
 import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';

@@ -3,8 +3,8 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentPartner } from '../../hooks/useCurrentPartner';
-import { FUEL_TYPES } from '../../services/fuelTypes';
 import type { AuctionSort } from '../../services/generatedApi';
+import { FUEL_TYPES } from '../../services/vehicleEnums';
 import { Column } from '../ui/Column';
 import { Divider } from '../ui/Divider';
 import { SwitchRow } from '../ui/SwitchRow';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RUPEE_SIGN } from '../../utils/formatNumber';
-import { FieldPair } from '../listingForm/FieldPair';
+import { RUPEE_SIGN } from '../../utils/format/formatNumber';
+import { FieldPair } from '../ui/FieldPair';
 import { FormTextField } from '../ui/FormTextField';
 import { NumberField } from '../ui/NumberField';
 import type { FilterControl } from './filterSchema';

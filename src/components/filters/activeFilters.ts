@@ -1,6 +1,9 @@
 import { i18n } from '../../locales/i18n';
 import type { FuelType } from '../../services/generatedApi';
-import { formatKilometres, formatRupees } from '../../utils/formatNumber';
+import {
+  formatKilometres,
+  formatRupees,
+} from '../../utils/format/formatNumber';
 import { DEFAULT_FILTERS, type AuctionFilters } from './auctionFilters';
 
 const t = i18n.getFixedT(null, 'auctions', 'filters');

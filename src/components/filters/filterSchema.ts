@@ -3,9 +3,9 @@ import { z } from 'zod';
 
 import { i18n } from '../../locales/i18n';
 import type { AuctionSort, FuelType } from '../../services/generatedApi';
-import { createAmountSchema } from '../../utils/amountSchema';
-import { formatRupees, groupDigits } from '../../utils/formatNumber';
-import { normalizeDigits } from '../../utils/normalizeInput';
+import { formatRupees, groupDigits } from '../../utils/format/formatNumber';
+import { normalizeDigits } from '../../utils/input/normalizeInput';
+import { createAmountSchema } from '../../utils/schemas/amountSchema';
 import type { AuctionFilters } from './auctionFilters';
 
 const t = i18n.getFixedT(null, 'auctions', 'filters');

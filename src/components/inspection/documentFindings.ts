@@ -9,8 +9,8 @@ import {
   formatDate,
   toIndianTime,
   type Timestamp,
-} from '../../utils/formatDate';
-import { formatRupees } from '../../utils/formatNumber';
+} from '../../utils/format/formatDate';
+import { formatRupees } from '../../utils/format/formatNumber';
 import {
   createUncheckedFinding,
   sortBySeverity,

@@ -18,7 +18,7 @@ export interface Finding {
   mediaId?: string | null;
 }
 
-const MIN_SUMMARY_LENGTH = 3;
+const MINIMUM_SUMMARY_LENGTH = 3;
 const SEVERITY_ORDER: Severity[] = ['poor', 'fair', 'unchecked', 'good'];
 
 export function isChecked({ severity }: Finding): boolean {
@@ -31,7 +31,7 @@ export function summarizeFindings(sortedFindings: Finding[]): Finding[] {
     .filter(isChecked)
     .filter(
       ({ severity }, index) =>
-        severity !== 'good' || index < MIN_SUMMARY_LENGTH,
+        severity !== 'good' || index < MINIMUM_SUMMARY_LENGTH,
     );
 }
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch } from '../../hooks/useStore';
 import type { AuctionDetail } from '../../services/generatedApi';
-import { draftSaved } from '../../store/listingDraftsSlice';
-import { toastShown } from '../../store/toastsSlice';
+import { draftSaved } from '../../store/listing/listingDraftsSlice';
+import { toastShown } from '../../store/ui/toastsSlice';
 import { QueryFallback } from '../common/QueryFallback';
 import { EmptyState } from '../ui/EmptyState';
 import { ScrollContent } from '../ui/ScrollContent';

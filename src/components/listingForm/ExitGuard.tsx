@@ -11,7 +11,7 @@ import {
   getPreviousStep,
   type ListingDraft,
 } from '../../services/listing/listingDraft';
-import { selectDraft } from '../../store/listingDraftsSlice';
+import { selectDraft } from '../../store/listing/listingDraftsSlice';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import type { StepProps } from './StepLayout';
 

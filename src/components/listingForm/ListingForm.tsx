@@ -6,8 +6,8 @@ import type {
   ListingDraft,
   ListingStep,
 } from '../../services/listing/listingDraft';
-import { draftStepChanged } from '../../store/listingDraftsSlice';
-import { formatVehicleName } from '../../utils/formatVehicle';
+import { draftStepChanged } from '../../store/listing/listingDraftsSlice';
+import { formatVehicleName } from '../../utils/format/formatVehicle';
 import { ExitGuard } from './ExitGuard';
 import { InspectionStep } from './inspection/InspectionStep';
 import { ListingFormHeader } from './ListingFormHeader';

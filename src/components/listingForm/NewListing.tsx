@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { AuctionDetail } from '../../services/generatedApi';
-import { newDraftReset, selectNewDraft } from '../../store/listingDraftsSlice';
+import {
+  newDraftReset,
+  selectNewDraft,
+} from '../../store/listing/listingDraftsSlice';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { TextLink } from '../ui/TextLink';
 import { ListingForm } from './ListingForm';

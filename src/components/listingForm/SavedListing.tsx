@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 
 import type { AuctionDetail } from '../../services/generatedApi';
 import { spacing } from '../../theme/tokens';
-import { formatDateTime } from '../../utils/formatDate';
-import { formatRupees } from '../../utils/formatNumber';
+import { formatDateTime } from '../../utils/format/formatDate';
+import { formatRupees } from '../../utils/format/formatNumber';
 import { AuctionRowHeader } from '../auctions/AuctionRowHeader';
 import { BottomBar } from '../ui/BottomBar';
 import { Button } from '../ui/Button';

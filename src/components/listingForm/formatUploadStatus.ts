@@ -1,5 +1,5 @@
 import { i18n } from '../../locales/i18n';
-import type { UploadCounts } from '../../store/uploadsSlice';
+import type { UploadCounts } from '../../store/listing/uploadsSlice';
 
 /** Returns undefined when no upload is unfinished. */
 export function formatUploadStatus({

@@ -12,7 +12,7 @@ import {
   draftClosed,
   draftOpened,
   selectDraft,
-} from '../../store/listingDraftsSlice';
+} from '../../store/listing/listingDraftsSlice';
 
 interface AuctionDraft {
   draft: ListingDraft | undefined;

@@ -6,7 +6,7 @@ import type {
   ListingDraft,
   ListingValues,
 } from '../../services/listing/listingDraft';
-import { draftEdited } from '../../store/listingDraftsSlice';
+import { draftEdited } from '../../store/listing/listingDraftsSlice';
 
 /** Copies each change of form's values to that section of the draft. */
 export function useDraftAutosave<Section extends keyof ListingValues>(

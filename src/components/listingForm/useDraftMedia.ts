@@ -1,6 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 
-import { MAX_MEDIA_COUNTS } from '../../config/mediaLimits';
+import { MAXIMUM_MEDIA_COUNTS } from '../../config/mediaLimits';
 import { useAppSelector } from '../../hooks/useStore';
 import { api } from '../../services/api';
 import type { MediaItem, MediaKind } from '../../services/generatedApi';
@@ -10,7 +10,7 @@ import {
   selectDraftUploads,
   type Upload,
   type UploadCounts,
-} from '../../store/uploadsSlice';
+} from '../../store/listing/uploadsSlice';
 
 export interface MediaGroup {
   /** On the server. The first photo is the cover. */
@@ -41,7 +41,7 @@ export function useDraftMedia({ id, vehicleId }: ListingDraft): DraftMedia {
       query.currentData?.media.filter(item => item.kind === kind) ?? [];
     const uploads = draftUploads.filter(upload => upload.media.kind === kind);
     const totalCount = items.length + uploads.length;
-    const remainingCount = Math.max(MAX_MEDIA_COUNTS[kind] - totalCount, 0);
+    const remainingCount = Math.max(MAXIMUM_MEDIA_COUNTS[kind] - totalCount, 0);
     return { items, uploads, totalCount, remainingCount };
   }
 

@@ -5,9 +5,9 @@ import { useAppDispatch } from '../../hooks/useStore';
 import { api } from '../../services/api';
 import { getErrorMessage } from '../../services/apiError';
 import type { Listing } from '../../services/generatedApi';
-import { MAX_NOTE_LENGTH } from '../../services/listing/fieldSchemas';
-import { toastShown } from '../../store/toastsSlice';
-import { formatVehicleName } from '../../utils/formatVehicle';
+import { toastShown } from '../../store/ui/toastsSlice';
+import { formatVehicleName } from '../../utils/format/formatVehicle';
+import { MAXIMUM_NOTE_LENGTH } from '../../utils/schemas/fieldSchemas';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { TextField } from '../ui/TextField';
 
@@ -73,7 +73,7 @@ export function CancelAuctionDialog({
       <TextField
         label={t('reason')}
         placeholder={t('reasonHint')}
-        maxLength={MAX_NOTE_LENGTH}
+        maxLength={MAXIMUM_NOTE_LENGTH}
         returnKeyType="done"
         value={reason}
         onChangeText={setReason}

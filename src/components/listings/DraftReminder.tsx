@@ -3,8 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '../../hooks/useStore';
-import { selectNewDraft } from '../../store/listingDraftsSlice';
-import { countUploads, selectDraftUploads } from '../../store/uploadsSlice';
+import { selectNewDraft } from '../../store/listing/listingDraftsSlice';
+import {
+  countUploads,
+  selectDraftUploads,
+} from '../../store/listing/uploadsSlice';
 import { formatUploadStatus } from '../listingForm/formatUploadStatus';
 import { MenuGroup } from '../ui/MenuGroup';
 import { MenuRow } from '../ui/MenuRow';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useCallPhone } from '../../hooks/useCallPhone';
 import type { Listing } from '../../services/generatedApi';
-import { formatVehicleName } from '../../utils/formatVehicle';
+import { formatVehicleName } from '../../utils/format/formatVehicle';
 import { Button } from '../ui/Button';
 import { Column } from '../ui/Column';
 import { Row } from '../ui/Row';

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Listing } from '../../services/generatedApi';
-import { formatRupees } from '../../utils/formatNumber';
+import { formatRupees } from '../../utils/format/formatNumber';
 import { AuctionRowHeader } from '../auctions/AuctionRowHeader';
 import { CountdownBadge } from '../auctions/CountdownBadge';
 import { SaleStatusBadge } from '../common/SaleStatusBadge';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { MAX_NAME_LENGTH } from '../../services/listing/fieldSchemas';
 import { spacing } from '../../theme/tokens';
+import { MAXIMUM_NAME_LENGTH } from '../../utils/schemas/fieldSchemas';
 import { Column } from '../ui/Column';
 import { Row } from '../ui/Row';
 import { SearchField } from '../ui/SearchField';
@@ -34,7 +34,7 @@ export function ListingsHeader({
         label={t('list.search')}
         placeholder={t('list.searchPlaceholder')}
         clearLabel={t('list.clearSearch')}
-        maxLength={MAX_NAME_LENGTH}
+        maxLength={MAXIMUM_NAME_LENGTH}
         value={searchText}
         onChangeText={onSearchTextChange}
       />

@@ -2,8 +2,8 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { usePollingOptions } from '../../hooks/usePollingOptions';
+import { useDebouncedValue } from '../../hooks/forms/useDebouncedValue';
+import { usePollingOptions } from '../../hooks/queries/usePollingOptions';
 import { api } from '../../services/api';
 import type { AuctionStatus, Listing } from '../../services/generatedApi';
 import { getUniqueItems } from '../../services/queryResult';
@@ -16,7 +16,7 @@ import { CancelAuctionDialog } from './CancelAuctionDialog';
 import { ListingCard } from './ListingCard';
 import { ListingsEmptyState } from './ListingsEmptyState';
 import { ListingsHeader } from './ListingsHeader';
-import { ListingSkeletons } from './ListingSkeletons';
+import { ListingsSkeleton } from './ListingsSkeleton';
 
 const STATUSES: AuctionStatus[] = ['live', 'scheduled', 'closed', 'cancelled'];
 
@@ -74,7 +74,7 @@ export function MyListings(): ReactElement {
             onAllOperatorsChange={setAllOperators}
           />
         }
-        skeleton={<ListingSkeletons />}
+        skeleton={<ListingsSkeleton />}
         emptyState={
           <ListingsEmptyState
             status={status}

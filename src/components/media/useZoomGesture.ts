@@ -23,7 +23,7 @@ import {
 } from './zoomTransform';
 
 const DOUBLE_TAP_SCALE = 2.5;
-const MAX_TAP_DISTANCE = 24;
+const MAXIMUM_TAP_DISTANCE = 24;
 
 interface ZoomOptions {
   frame: ZoomFrame;
@@ -76,7 +76,7 @@ export function useZoomGesture({
 
   const doubleTap = useTapGesture({
     numberOfTaps: 2,
-    maxDistance: MAX_TAP_DISTANCE,
+    maxDistance: MAXIMUM_TAP_DISTANCE,
     onActivate: tapPoint => {
       const scale = isZoomed ? 1 : DOUBLE_TAP_SCALE;
       transform.set(

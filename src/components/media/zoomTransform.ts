@@ -1,4 +1,4 @@
-export const MAX_ZOOM_SCALE = 5;
+export const MAXIMUM_ZOOM_SCALE = 5;
 
 export interface Point {
   x: number;
@@ -51,7 +51,7 @@ export function zoomAtPoint(
   frame: ZoomFrame,
 ): ZoomTransform {
   'worklet';
-  const scale = Math.min(Math.max(targetScale, 1), MAX_ZOOM_SCALE);
+  const scale = Math.min(Math.max(targetScale, 1), MAXIMUM_ZOOM_SCALE);
   const scaleRatio = scale / transform.scale;
   const focalX = focalPoint.x - frame.width / 2;
   const focalY = focalPoint.y - frame.height / 2;

@@ -4,7 +4,7 @@ import { Pressable, StyleSheet } from 'react-native';
 
 import type { AuctionSummary, BidStatus } from '../../services/generatedApi';
 import { spacing, type Tone } from '../../theme/tokens';
-import { formatRupees } from '../../utils/formatNumber';
+import { formatRupees } from '../../utils/format/formatNumber';
 import { Column } from '../ui/Column';
 import { FlashOnChange } from '../ui/FlashOnChange';
 import { Text } from '../ui/Text';
@@ -37,12 +37,12 @@ export function MyBidAmounts({
       onPress={onPress}
       style={styles.amounts}
     >
-      <LabelledAmount
+      <FlashingAmount
         auctionId={id}
         label={t('myTopBid')}
         amount={getMyTopBid(auction)}
       />
-      <LabelledAmount
+      <FlashingAmount
         auctionId={id}
         label={t('highestBid')}
         amount={highestBid}
@@ -65,19 +65,19 @@ function getMyTopBid({
   return isProxyLeading ? highestBid : myTopBid;
 }
 
-interface LabelledAmountProps {
+interface FlashingAmountProps {
   auctionId: string;
   label: string;
   amount: number | null;
   tone?: Tone;
 }
 
-function LabelledAmount({
+function FlashingAmount({
   auctionId,
   label,
   amount,
   tone,
-}: LabelledAmountProps): ReactElement | null {
+}: FlashingAmountProps): ReactElement | null {
   if (amount === null) {
     return null;
   }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { useGetServerTime } from '../../hooks/useServerTime';
+import { useGetServerTime } from '../../hooks/time/useServerTime';
 import type { AuctionSummary } from '../../services/generatedApi';
-import { formatDay } from '../../utils/formatDate';
+import { formatDay } from '../../utils/format/formatDate';
 import { BidStatusBadge } from '../auctions/BidStatusBadge';
 import { CountdownBadge } from '../auctions/CountdownBadge';
 import { Row } from '../ui/Row';

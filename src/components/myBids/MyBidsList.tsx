@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useCountdownRefetch } from '../../hooks/useCountdownRefetch';
-import { usePollingOptions } from '../../hooks/usePollingOptions';
+import { useCountdownRefetch } from '../../hooks/queries/useCountdownRefetch';
+import { usePollingOptions } from '../../hooks/queries/usePollingOptions';
 import { api } from '../../services/api';
 import type { AuctionSummary, MyBidCounts } from '../../services/generatedApi';
 import { sizes, spacing } from '../../theme/tokens';

@@ -2,11 +2,11 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useServerTimeSelector } from '../../hooks/time/useServerTime';
 import { useOpenNotification } from '../../hooks/useOpenNotification';
-import { useServerTimeSelector } from '../../hooks/useServerTime';
 import type { NotificationItem } from '../../services/generatedApi';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { formatRelativeTime } from '../../utils/formatDuration';
+import { formatRelativeTime } from '../../utils/format/formatDuration';
 import { NOTIFICATION_APPEARANCE } from '../common/notificationAppearance';
 import { Card } from '../ui/Card';
 import { Column } from '../ui/Column';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { usePollingOptions } from '../../hooks/usePollingOptions';
+import { usePollingOptions } from '../../hooks/queries/usePollingOptions';
 import { api } from '../../services/api';
 import type { NotificationItem } from '../../services/generatedApi';
 import { getUniqueItems } from '../../services/queryResult';

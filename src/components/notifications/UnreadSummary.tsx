@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useAppDispatch } from '../../hooks/useStore';
 import { api } from '../../services/api';
 import { getErrorMessage } from '../../services/apiError';
-import { toastShown } from '../../store/toastsSlice';
+import { toastShown } from '../../store/ui/toastsSlice';
 import { sizes } from '../../theme/tokens';
 import { Column } from '../ui/Column';
 import { Row } from '../ui/Row';

@@ -6,7 +6,7 @@ import { z } from 'zod';
 
 import { api } from '../../services/api';
 import type { PartnerContact } from '../../services/generatedApi';
-import { emailSchema } from '../../utils/emailSchema';
+import { emailSchema } from '../../utils/schemas/emailSchema';
 import { EmailField } from '../auth/EmailField';
 import { FormDialog } from '../queues/FormDialog';
 import type { DialogControlProps } from '../queues/useQueueDialog';

@@ -4,16 +4,16 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
+import { useIdempotencyKey } from '../../hooks/forms/useIdempotencyKey';
 import { api } from '../../services/api';
 import type { BankAccount, PartnerContact } from '../../services/generatedApi';
 import {
   bankAccountSchema,
   EMPTY_BANK_ACCOUNT,
-} from '../../utils/bankAccountSchema';
+} from '../../utils/schemas/bankAccountSchema';
 import { FormDialog } from '../queues/FormDialog';
 import type { DialogControlProps } from '../queues/useQueueDialog';
-import { BankAccountFields } from '../wallet/BankAccountFields';
+import { BankAccountFields } from '../withdrawal/BankAccountFields';
 
 interface FileWithdrawalDialogProps extends DialogControlProps {
   partner: PartnerContact;

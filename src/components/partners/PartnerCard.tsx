@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PartnerProfile } from '../../services/generatedApi';
-import { formatDate } from '../../utils/formatDate';
+import { formatDate } from '../../utils/format/formatDate';
 import { AgeBadge } from '../queues/AgeBadge';
 import { ContactRows } from '../queues/ContactRows';
 import { QueueCard } from '../queues/QueueCard';

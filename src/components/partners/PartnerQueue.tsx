@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { usePollingOptions } from '../../hooks/usePollingOptions';
+import { useDebouncedValue } from '../../hooks/forms/useDebouncedValue';
+import { usePollingOptions } from '../../hooks/queries/usePollingOptions';
 import { api } from '../../services/api';
 import type {
   PartnerContact,

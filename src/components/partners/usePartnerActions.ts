@@ -4,7 +4,7 @@ import { useAppDispatch } from '../../hooks/useStore';
 import { api } from '../../services/api';
 import { getErrorMessage, getResponseError } from '../../services/apiError';
 import type { PartnerProfile } from '../../services/generatedApi';
-import { toastShown } from '../../store/toastsSlice';
+import { toastShown } from '../../store/ui/toastsSlice';
 import type { ButtonProps } from '../ui/Button';
 import type { PartnerDialogAction } from './PartnerDialog';
 

@@ -5,7 +5,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import {
   selectThemePreference,
   themePreferenceChanged,
-} from '../../store/appearanceSlice';
+} from '../../store/ui/appearanceSlice';
 import type { ThemePreference } from '../../theme/ThemeProvider';
 import { BottomSheet } from '../ui/BottomSheet';
 import { MenuRow } from '../ui/MenuRow';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentPartner } from '../../hooks/useCurrentPartner';
-import { formatDate } from '../../utils/formatDate';
+import { formatDate } from '../../utils/format/formatDate';
 import { Banner } from '../ui/Banner';
 
 /** Renders nothing unless the account has an open deletion request. */

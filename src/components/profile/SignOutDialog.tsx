@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useCurrentPartner } from '../../hooks/useCurrentPartner';
 import { useAppDispatch } from '../../hooks/useStore';
-import { signOut } from '../../store/sessionThunks';
+import { signOut } from '../../store/session/sessionThunks';
 import { Banner } from '../ui/Banner';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 

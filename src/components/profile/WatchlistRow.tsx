@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePollingOptions } from '../../hooks/usePollingOptions';
+import { usePollingOptions } from '../../hooks/queries/usePollingOptions';
 import { api } from '../../services/api';
 import { MenuRow } from '../ui/MenuRow';
 

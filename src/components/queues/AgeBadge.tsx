@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { useServerTimeSelector } from '../../hooks/useServerTime';
-import { formatAge } from '../../utils/formatDuration';
+import { useServerTimeSelector } from '../../hooks/time/useServerTime';
+import { formatAge } from '../../utils/format/formatDuration';
 import { Badge } from '../ui/Badge';
 
 interface AgeBadgeProps {

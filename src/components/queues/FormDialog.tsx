@@ -6,10 +6,10 @@ import {
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { useFormSubmission } from '../../hooks/forms/useFormSubmission';
 import { useAppDispatch } from '../../hooks/useStore';
 import { getErrorMessage, getResponseError } from '../../services/apiError';
-import { toastShown } from '../../store/toastsSlice';
+import { toastShown } from '../../store/ui/toastsSlice';
 import { Banner } from '../ui/Banner';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import type { IconName } from '../ui/Icon';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MAX_NAME_LENGTH } from '../../services/listing/fieldSchemas';
 import { spacing } from '../../theme/tokens';
+import { MAXIMUM_NAME_LENGTH } from '../../utils/schemas/fieldSchemas';
 import { SearchField } from '../ui/SearchField';
 
 interface QueueSearchFieldProps {
@@ -20,7 +20,7 @@ export function QueueSearchField(props: QueueSearchFieldProps): ReactElement {
     <View style={styles.search}>
       <SearchField
         clearLabel={t('clearSearch')}
-        maxLength={MAX_NAME_LENGTH}
+        maxLength={MAXIMUM_NAME_LENGTH}
         {...props}
       />
     </View>

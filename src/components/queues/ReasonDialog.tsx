@@ -6,7 +6,7 @@ import { z } from 'zod';
 
 import { i18n } from '../../locales/i18n';
 import type { ReasonRequest } from '../../services/generatedApi';
-import { MAX_NOTE_LENGTH } from '../../services/listing/fieldSchemas';
+import { MAXIMUM_NOTE_LENGTH } from '../../utils/schemas/fieldSchemas';
 import { FormTextField } from '../ui/FormTextField';
 import { FormDialog, type DialogTextProps } from './FormDialog';
 import type { DialogControlProps } from './useQueueDialog';
@@ -47,7 +47,7 @@ export function ReasonDialog({
         name="reason"
         label={t('reason.label')}
         placeholder={placeholder}
-        maxLength={MAX_NOTE_LENGTH}
+        maxLength={MAXIMUM_NOTE_LENGTH}
         multiline
         returnKeyType="done"
         submitBehavior="blurAndSubmit"

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useServerTimeSelector } from '../../hooks/useServerTime';
+import { useServerTimeSelector } from '../../hooks/time/useServerTime';
 import type { PostponedDeletion } from '../../services/generatedApi';
-import { formatDate } from '../../utils/formatDate';
+import { formatDate } from '../../utils/format/formatDate';
 import { QueueCard } from '../queues/QueueCard';
 import { Badge } from '../ui/Badge';
 import { DetailRow } from '../ui/DetailRow';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useGetServerTime } from '../../hooks/useServerTime';
+import { useGetServerTime } from '../../hooks/time/useServerTime';
 import type { SaleItem } from '../../services/generatedApi';
-import { formatDateTime } from '../../utils/formatDate';
-import { formatRupees } from '../../utils/formatNumber';
+import { formatDateTime } from '../../utils/format/formatDate';
+import { formatRupees } from '../../utils/format/formatNumber';
 import { SaleStatusBadge } from '../common/SaleStatusBadge';
 import { QueueCard } from '../queues/QueueCard';
 import { DetailRow } from '../ui/DetailRow';

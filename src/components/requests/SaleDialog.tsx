@@ -6,8 +6,8 @@ import { z } from 'zod';
 
 import { api } from '../../services/api';
 import type { SaleItem } from '../../services/generatedApi';
-import { formatRupees } from '../../utils/formatNumber';
-import { optionalUtrSchema } from '../../utils/utrSchema';
+import { formatRupees } from '../../utils/format/formatNumber';
+import { optionalUtrSchema } from '../../utils/schemas/utrSchema';
 import { FormDialog } from '../queues/FormDialog';
 import type { QueueDialogProps } from '../queues/useQueueDialog';
 import { Banner } from '../ui/Banner';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePollingOptions } from '../../hooks/usePollingOptions';
+import { usePollingOptions } from '../../hooks/queries/usePollingOptions';
 import { api } from '../../services/api';
 import type { SaleItem } from '../../services/generatedApi';
 import { QueueList } from '../queues/QueueList';

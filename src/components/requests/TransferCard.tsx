@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { BankTransferItem } from '../../services/generatedApi';
-import { formatRupees } from '../../utils/formatNumber';
+import { formatRupees } from '../../utils/format/formatNumber';
 import { AgeBadge } from '../queues/AgeBadge';
 import { QueueCard } from '../queues/QueueCard';
 import { Badge } from '../ui/Badge';

@@ -6,9 +6,9 @@ import { z } from 'zod';
 
 import { api } from '../../services/api';
 import type { BankTransferItem } from '../../services/generatedApi';
-import { createAmountSchema } from '../../utils/amountSchema';
-import { formatRupees, RUPEE_SIGN } from '../../utils/formatNumber';
-import { utrSchema } from '../../utils/utrSchema';
+import { formatRupees, RUPEE_SIGN } from '../../utils/format/formatNumber';
+import { createAmountSchema } from '../../utils/schemas/amountSchema';
+import { utrSchema } from '../../utils/schemas/utrSchema';
 import { FormDialog } from '../queues/FormDialog';
 import { ReasonDialog } from '../queues/ReasonDialog';
 import type {

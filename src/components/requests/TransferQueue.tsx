@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { usePollingOptions } from '../../hooks/usePollingOptions';
+import { useDebouncedValue } from '../../hooks/forms/useDebouncedValue';
+import { usePollingOptions } from '../../hooks/queries/usePollingOptions';
 import { api } from '../../services/api';
 import type { BankTransferItem } from '../../services/generatedApi';
 import { QueueList } from '../queues/QueueList';

@@ -6,8 +6,8 @@ import { z } from 'zod';
 
 import { api } from '../../services/api';
 import type { WithdrawalItem } from '../../services/generatedApi';
-import { formatRupees } from '../../utils/formatNumber';
-import { utrSchema } from '../../utils/utrSchema';
+import { formatRupees } from '../../utils/format/formatNumber';
+import { utrSchema } from '../../utils/schemas/utrSchema';
 import { FormDialog } from '../queues/FormDialog';
 import { ReasonDialog } from '../queues/ReasonDialog';
 import type {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useGetServerTime } from '../../hooks/useServerTime';
+import { useGetServerTime } from '../../hooks/time/useServerTime';
 import type { SaleDetail } from '../../services/generatedApi';
 import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';

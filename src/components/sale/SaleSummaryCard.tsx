@@ -6,8 +6,11 @@ import { StyleSheet } from 'react-native';
 import { useMediaUrl } from '../../hooks/useMediaUrl';
 import type { SaleDetail, SaleStatus } from '../../services/generatedApi';
 import { sizes, spacing, type Tone } from '../../theme/tokens';
-import { formatKilometres, formatRupees } from '../../utils/formatNumber';
-import { formatVehicleName } from '../../utils/formatVehicle';
+import {
+  formatKilometres,
+  formatRupees,
+} from '../../utils/format/formatNumber';
+import { formatVehicleName } from '../../utils/format/formatVehicle';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { Column } from '../ui/Column';

@@ -1,7 +1,7 @@
 import { i18n } from '../../locales/i18n';
 import type { SaleDetail } from '../../services/generatedApi';
-import { formatDateTime } from '../../utils/formatDate';
-import { formatRupees } from '../../utils/formatNumber';
+import { formatDateTime } from '../../utils/format/formatDate';
+import { formatRupees } from '../../utils/format/formatNumber';
 import type { TimelineItem } from '../ui/Timeline';
 
 const FINAL_STEP_APPEARANCE = {

@@ -2,8 +2,8 @@ import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import type { TextInput } from 'react-native';
 
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { RUPEE_SIGN } from '../../utils/formatNumber';
-import { regroupDigits } from '../../utils/regroupDigits';
+import { RUPEE_SIGN } from '../../utils/format/formatNumber';
+import { regroupDigits } from '../../utils/input/regroupDigits';
 import { BaseInput } from './BaseInput';
 import { Column } from './Column';
 import { FieldFrame } from './FieldFrame';
@@ -11,9 +11,9 @@ import { FieldMessage } from './FieldMessage';
 import { Row } from './Row';
 import { Text } from './Text';
 
-const MAX_FONT_SIZES = { outlined: 34, plain: 42 };
-const MIN_FONT_SIZE = 16;
-const MAX_LENGTH = 20;
+const MAXIMUM_FONT_SIZES = { outlined: 34, plain: 42 };
+const MINIMUM_FONT_SIZE = 16;
+const MAXIMUM_LENGTH = 20;
 /** The mean width of a grouped amount's characters in Inter Bold, in em. */
 const CHARACTER_WIDTH_EM = 0.6;
 
@@ -51,8 +51,8 @@ export function AmountInput({
   const fittedFontSize = inputWidth / (text.length * CHARACTER_WIDTH_EM);
   const fontSizeStyle = {
     fontSize: Math.min(
-      MAX_FONT_SIZES[variant],
-      Math.max(fittedFontSize, MIN_FONT_SIZE),
+      MAXIMUM_FONT_SIZES[variant],
+      Math.max(fittedFontSize, MINIMUM_FONT_SIZE),
     ),
   };
 
@@ -73,7 +73,7 @@ export function AmountInput({
         onLayout={event => setInputWidth(event.nativeEvent.layout.width)}
         inputMode="numeric"
         returnKeyType="done"
-        maxLength={MAX_LENGTH}
+        maxLength={MAXIMUM_LENGTH}
         allowFontScaling={false}
         style={[styles.input, fontSizeStyle]}
         {...inputProps}

@@ -2,7 +2,7 @@ import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { normalizeCode } from '../../utils/normalizeInput';
+import { normalizeCode } from '../../utils/input/normalizeInput';
 import { BaseInput } from './BaseInput';
 import { Column } from './Column';
 import { FieldFrame } from './FieldFrame';

@@ -4,7 +4,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { Text } from './Text';
 
-const MAX_COUNT = 99;
+const MAXIMUM_COUNT = 99;
 
 interface CountBadgeProps {
   count: number;
@@ -23,7 +23,7 @@ export function CountBadge({
   return (
     <View style={[styles.badge, style]}>
       <Text variant="captionStrong" tone="onFill" maxFontSizeMultiplier={1.1}>
-        {count > MAX_COUNT ? `${MAX_COUNT}+` : count}
+        {count > MAXIMUM_COUNT ? `${MAXIMUM_COUNT}+` : count}
       </Text>
     </View>
   );

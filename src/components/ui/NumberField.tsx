@@ -6,7 +6,7 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 
-import { regroupDigits } from '../../utils/regroupDigits';
+import { regroupDigits } from '../../utils/input/regroupDigits';
 import { TextField, type TextFieldProps } from './TextField';
 
 interface NumberFieldProps<

@@ -19,7 +19,7 @@ export interface TextProps extends NativeTextProps {
 }
 
 /** Limits that keep a seven-digit amount on one line of a 320-point screen. */
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+const MAXIMUM_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   amount: 1.1,
   display: 1.2,
 };
@@ -39,7 +39,7 @@ export function Text({
 
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      maxFontSizeMultiplier={MAXIMUM_FONT_SCALES[variant]}
       style={[
         theme.typography[variant],
         colorStyle,

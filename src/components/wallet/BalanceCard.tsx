@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import type { WalletSummary } from '../../services/generatedApi';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { formatRupees } from '../../utils/formatNumber';
+import { formatRupees } from '../../utils/format/formatNumber';
 import { Button } from '../ui/Button';
 import { Column } from '../ui/Column';
 import { Row } from '../ui/Row';

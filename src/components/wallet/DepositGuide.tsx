@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { DepositRule } from '../../services/generatedApi';
 import { spacing } from '../../theme/tokens';
-import { formatRupees } from '../../utils/formatNumber';
+import { formatRupees } from '../../utils/format/formatNumber';
 import { Card } from '../ui/Card';
 import { Column } from '../ui/Column';
 import { SectionHeader } from '../ui/SectionHeader';

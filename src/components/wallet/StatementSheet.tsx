@@ -2,12 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useGetServerTime } from '../../hooks/time/useServerTime';
 import { useCurrentPartner } from '../../hooks/useCurrentPartner';
-import { useGetServerTime } from '../../hooks/useServerTime';
 import { useAppDispatch } from '../../hooks/useStore';
 import { api } from '../../services/api';
-import { toastShown } from '../../store/toastsSlice';
-import { listStatementMonths } from '../../utils/statementMonths';
+import { toastShown } from '../../store/ui/toastsSlice';
 import { ErrorBanner } from '../common/ErrorBanner';
 import { Banner } from '../ui/Banner';
 import { BottomSheet } from '../ui/BottomSheet';
@@ -16,6 +15,7 @@ import { Chip } from '../ui/Chip';
 import { ChipGroup } from '../ui/ChipGroup';
 import { DetailRow } from '../ui/DetailRow';
 import { SummaryPanel } from '../ui/SummaryPanel';
+import { listStatementMonths } from './statementMonths';
 
 interface StatementSheetProps {
   isVisible: boolean;

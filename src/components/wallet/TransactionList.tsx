@@ -3,14 +3,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useGetServerTime } from '../../hooks/useServerTime';
+import { useGetServerTime } from '../../hooks/time/useServerTime';
 import type { DepositRule, TransactionItem } from '../../services/generatedApi';
 import {
   getUniqueItems,
   type PagedQueryResult,
 } from '../../services/queryResult';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { formatDay, toIndianTime } from '../../utils/formatDate';
+import { formatDay, toIndianTime } from '../../utils/format/formatDate';
 import { PagedList } from '../common/PagedList';
 import { SectionHeader } from '../ui/SectionHeader';
 import { TextLink } from '../ui/TextLink';

@@ -5,13 +5,16 @@ import { StyleSheet, View } from 'react-native';
 
 import type { TransactionItem } from '../../services/generatedApi';
 import { spacing } from '../../theme/tokens';
-import { formatTime } from '../../utils/formatDate';
-import { formatRupees, formatSignedRupees } from '../../utils/formatNumber';
+import { formatTime } from '../../utils/format/formatDate';
+import {
+  formatRupees,
+  formatSignedRupees,
+} from '../../utils/format/formatNumber';
+import { OpenCheckoutLink } from '../topUp/OpenCheckoutLink';
 import { Column } from '../ui/Column';
 import { IconRow } from '../ui/IconRow';
 import { PressableScale } from '../ui/PressableScale';
 import { Text } from '../ui/Text';
-import { OpenCheckoutLink } from './OpenCheckoutLink';
 import {
   getTotalChange,
   getTransactionNote,

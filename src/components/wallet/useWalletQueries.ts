@@ -2,9 +2,9 @@ import { useEffect } from 'react';
 
 import { LIST_POLLING_INTERVAL_MS } from '../../config/network';
 import { TOP_UP_POLLING_INTERVAL_MS } from '../../config/topUps';
-import { usePollingOptions } from '../../hooks/usePollingOptions';
-import { useQueryFreshness } from '../../hooks/useQueryFreshness';
-import { useServerTimeSelector } from '../../hooks/useServerTime';
+import { usePollingOptions } from '../../hooks/queries/usePollingOptions';
+import { useQueryFreshness } from '../../hooks/queries/useQueryFreshness';
+import { useServerTimeSelector } from '../../hooks/time/useServerTime';
 import { api } from '../../services/api';
 import type {
   TransactionItem,

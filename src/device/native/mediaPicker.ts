@@ -1,6 +1,6 @@
 import { launchImageLibrary, type Asset } from 'react-native-image-picker';
 
-import { MAX_PHOTO_DIMENSION_PX, PHOTO_JPEG_QUALITY } from '../photoSize';
+import { MAXIMUM_PHOTO_DIMENSION_PX, PHOTO_JPEG_QUALITY } from '../photoSize';
 import type { LocalMedia, MediaKind, MediaPicker } from '../types';
 import { createLocalMedia } from './localMedia';
 
@@ -13,8 +13,8 @@ export const mediaPicker: MediaPicker = {
     } = await launchImageLibrary({
       mediaType: kind,
       selectionLimit,
-      maxWidth: MAX_PHOTO_DIMENSION_PX,
-      maxHeight: MAX_PHOTO_DIMENSION_PX,
+      maxWidth: MAXIMUM_PHOTO_DIMENSION_PX,
+      maxHeight: MAXIMUM_PHOTO_DIMENSION_PX,
       quality: PHOTO_JPEG_QUALITY,
       // Makes iOS export JPEG and H.264, which every Android phone can display.
       assetRepresentationMode: 'compatible',

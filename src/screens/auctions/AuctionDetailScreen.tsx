@@ -11,7 +11,7 @@ import { SoldPricesCard } from '../../components/auctionDetail/SoldPricesCard';
 import { SpecGrid } from '../../components/auctionDetail/SpecGrid';
 import { useAuctionDetailQuery } from '../../components/auctionDetail/useAuctionDetailQuery';
 import { VehicleHeading } from '../../components/auctionDetail/VehicleHeading';
-import { BidHistoryCard } from '../../components/bids/BidHistoryCard';
+import { BidHistoryCard } from '../../components/bidHistory/BidHistoryCard';
 import type { BidMode } from '../../components/bids/bidOffer';
 import { PlaceBidSheet } from '../../components/bids/PlaceBidSheet';
 import { ProxyBidPanel } from '../../components/bids/ProxyBidPanel';

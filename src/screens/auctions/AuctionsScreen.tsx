@@ -9,7 +9,7 @@ import { AuctionsHeader } from '../../components/auctions/AuctionsHeader';
 import { useAuctionSearch } from '../../components/auctions/useAuctionSearch';
 import { FilterSheet } from '../../components/filters/FilterSheet';
 import { Screen } from '../../components/ui/Screen';
-import { usePollingOptions } from '../../hooks/usePollingOptions';
+import { usePollingOptions } from '../../hooks/queries/usePollingOptions';
 import { api } from '../../services/api';
 import type { AuctionSummary } from '../../services/generatedApi';
 import { useIsShortWindow } from '../../theme/useIsShortWindow';

@@ -3,19 +3,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAuctionDetailQuery } from '../../components/auctionDetail/useAuctionDetailQuery';
-import { BidHistoryRow } from '../../components/bids/BidHistoryRow';
-import { PriceChartCard } from '../../components/bids/PriceChartCard';
+import { BidHistoryRow } from '../../components/bidHistory/BidHistoryRow';
+import { PriceChartCard } from '../../components/bidHistory/PriceChartCard';
 import { BackHeader } from '../../components/common/BackHeader';
 import { PagedList } from '../../components/common/PagedList';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { Skeleton } from '../../components/ui/Skeleton';
-import { useRefetchOnChange } from '../../hooks/useRefetchOnChange';
+import { useRefetchOnChange } from '../../hooks/queries/useRefetchOnChange';
 import type { RootScreenProps } from '../../navigation/types';
 import { api } from '../../services/api';
 import type { BidHistoryItem } from '../../services/generatedApi';
 import { getUniqueItems } from '../../services/queryResult';
-import { formatVehicleName } from '../../utils/formatVehicle';
+import { formatVehicleName } from '../../utils/format/formatVehicle';
 
 const SKELETON_ROW_COUNT = 5;
 

@@ -9,7 +9,7 @@ import { ScrollContent } from '../../components/ui/ScrollContent';
 import { Skeleton } from '../../components/ui/Skeleton';
 import type { RootScreenProps } from '../../navigation/types';
 import { api } from '../../services/api';
-import { formatVehicleName } from '../../utils/formatVehicle';
+import { formatVehicleName } from '../../utils/format/formatVehicle';
 
 export function InspectionReportScreen({
   route,

@@ -5,7 +5,7 @@ import { AuctionList } from '../../components/auctions/AuctionList';
 import { BackHeader } from '../../components/common/BackHeader';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
-import { usePollingOptions } from '../../hooks/usePollingOptions';
+import { usePollingOptions } from '../../hooks/queries/usePollingOptions';
 import type { RootScreenProps } from '../../navigation/types';
 import { api } from '../../services/api';
 

@@ -13,11 +13,11 @@ import { Button } from '../../components/ui/Button';
 import { Column } from '../../components/ui/Column';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollContent } from '../../components/ui/ScrollContent';
+import { useFormSubmission } from '../../hooks/forms/useFormSubmission';
 import { useCurrentPartner } from '../../hooks/useCurrentPartner';
-import { useFormSubmission } from '../../hooks/useFormSubmission';
 import type { RootScreenProps } from '../../navigation/types';
 import { api } from '../../services/api';
-import { emailSchema } from '../../utils/emailSchema';
+import { emailSchema } from '../../utils/schemas/emailSchema';
 
 const emailChangeSchema = z.object({ email: emailSchema });
 

@@ -11,7 +11,7 @@ import { useCurrentPartner } from '../../hooks/useCurrentPartner';
 import { useAppDispatch } from '../../hooks/useStore';
 import type { RootScreenProps } from '../../navigation/types';
 import { api } from '../../services/api';
-import { toastShown } from '../../store/toastsSlice';
+import { toastShown } from '../../store/ui/toastsSlice';
 
 export function ConfirmEmailScreen({
   navigation,

@@ -8,14 +8,14 @@ import { PartnerFormLayout } from '../../components/auth/PartnerFormLayout';
 import { ErrorBanner } from '../../components/common/ErrorBanner';
 import { UnsavedChangesGuard } from '../../components/common/UnsavedChangesGuard';
 import { Button } from '../../components/ui/Button';
-import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { useFormSubmission } from '../../hooks/forms/useFormSubmission';
 import type { RootScreenProps } from '../../navigation/types';
 import { api } from '../../services/api';
 import { getResponseError } from '../../services/apiError';
 import {
   registrationSchema,
   type RegistrationValues,
-} from '../../utils/partnerSchemas';
+} from '../../utils/schemas/partnerSchemas';
 
 const EMPTY_REGISTRATION: RegistrationValues = {
   fullName: '',

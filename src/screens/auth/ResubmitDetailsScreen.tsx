@@ -9,11 +9,11 @@ import { RejectionBanner } from '../../components/auth/RejectionBanner';
 import { ErrorBanner } from '../../components/common/ErrorBanner';
 import { UnsavedChangesGuard } from '../../components/common/UnsavedChangesGuard';
 import { Button } from '../../components/ui/Button';
+import { useFormSubmission } from '../../hooks/forms/useFormSubmission';
 import { useCurrentPartner } from '../../hooks/useCurrentPartner';
-import { useFormSubmission } from '../../hooks/useFormSubmission';
 import type { RootScreenProps } from '../../navigation/types';
 import { api } from '../../services/api';
-import { partnerDetailsSchema } from '../../utils/partnerSchemas';
+import { partnerDetailsSchema } from '../../utils/schemas/partnerSchemas';
 import { formatPhone } from '../../utils/text';
 
 export function ResubmitDetailsScreen({

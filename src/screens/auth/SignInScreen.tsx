@@ -12,7 +12,7 @@ import { Text } from '../../components/ui/Text';
 import { TextLink } from '../../components/ui/TextLink';
 import { useAppSelector } from '../../hooks/useStore';
 import type { RootScreenProps } from '../../navigation/types';
-import { selectSignOutMessage } from '../../store/authSlice';
+import { selectSignOutMessage } from '../../store/session/authSlice';
 
 export function SignInScreen({
   navigation,

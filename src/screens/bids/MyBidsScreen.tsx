@@ -10,9 +10,9 @@ import { hasBids } from '../../components/myBids/sections';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollContent } from '../../components/ui/ScrollContent';
 import { TabHeader } from '../../components/ui/TabHeader';
-import { usePollingOptions } from '../../hooks/usePollingOptions';
-import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { useQueryFreshness } from '../../hooks/useQueryFreshness';
+import { usePollingOptions } from '../../hooks/queries/usePollingOptions';
+import { usePullToRefresh } from '../../hooks/queries/usePullToRefresh';
+import { useQueryFreshness } from '../../hooks/queries/useQueryFreshness';
 import { api } from '../../services/api';
 
 export function MyBidsScreen(): ReactElement {

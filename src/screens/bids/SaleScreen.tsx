@@ -11,9 +11,9 @@ import { BottomBar } from '../../components/ui/BottomBar';
 import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollContent } from '../../components/ui/ScrollContent';
+import { usePollingOptions } from '../../hooks/queries/usePollingOptions';
+import { usePullToRefresh } from '../../hooks/queries/usePullToRefresh';
 import { useCallPhone } from '../../hooks/useCallPhone';
-import { usePollingOptions } from '../../hooks/usePollingOptions';
-import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import type { RootScreenProps } from '../../navigation/types';
 import { api } from '../../services/api';
 

@@ -15,9 +15,9 @@ import { MenuRow } from '../../components/ui/MenuRow';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollContent } from '../../components/ui/ScrollContent';
 import { TabHeader } from '../../components/ui/TabHeader';
+import { usePullToRefresh } from '../../hooks/queries/usePullToRefresh';
+import { useQueryFreshness } from '../../hooks/queries/useQueryFreshness';
 import { useCurrentPartner } from '../../hooks/useCurrentPartner';
-import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { useQueryFreshness } from '../../hooks/useQueryFreshness';
 import type { TabScreenProps } from '../../navigation/types';
 import { api } from '../../services/api';
 

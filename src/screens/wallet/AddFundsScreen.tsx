@@ -3,6 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { BackHeader } from '../../components/common/BackHeader';
+import { TopUpErrorBanner } from '../../components/topUp/TopUpErrorBanner';
+import { TopUpPresets } from '../../components/topUp/TopUpPresets';
+import { TopUpPreview } from '../../components/topUp/TopUpPreview';
+import { useTopUpForm } from '../../components/topUp/useTopUpForm';
 import { AmountInput } from '../../components/ui/AmountInput';
 import { BottomBar } from '../../components/ui/BottomBar';
 import { Button } from '../../components/ui/Button';
@@ -10,15 +14,11 @@ import { Card } from '../../components/ui/Card';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollContent } from '../../components/ui/ScrollContent';
 import { Text } from '../../components/ui/Text';
-import { TopUpErrorBanner } from '../../components/wallet/TopUpErrorBanner';
-import { TopUpPresets } from '../../components/wallet/TopUpPresets';
-import { TopUpPreview } from '../../components/wallet/TopUpPreview';
-import { useTopUpForm } from '../../components/wallet/useTopUpForm';
 import { MAXIMUM_TOP_UP, MINIMUM_TOP_UP } from '../../config/topUps';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import type { RootScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme/tokens';
-import { formatRupees, groupDigits } from '../../utils/formatNumber';
+import { formatRupees, groupDigits } from '../../utils/format/formatNumber';
 
 export function AddFundsScreen({
   route,

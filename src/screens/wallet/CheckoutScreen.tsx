@@ -3,10 +3,10 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BackHeader } from '../../components/common/BackHeader';
+import { CheckoutPage } from '../../components/topUp/CheckoutPage';
 import { Screen } from '../../components/ui/Screen';
-import { CheckoutPage } from '../../components/wallet/CheckoutPage';
 import { TOP_UP_POLLING_INTERVAL_MS } from '../../config/topUps';
-import { usePollingOptions } from '../../hooks/usePollingOptions';
+import { usePollingOptions } from '../../hooks/queries/usePollingOptions';
 import { useAppDispatch } from '../../hooks/useStore';
 import type { RootScreenProps } from '../../navigation/types';
 import { api } from '../../services/api';

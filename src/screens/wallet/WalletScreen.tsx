@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryFallback } from '../../components/common/QueryFallback';
 import { StaleMarker } from '../../components/common/StaleMarker';
+import { TopUpBanner } from '../../components/topUp/TopUpBanner';
 import { Column } from '../../components/ui/Column';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollContent } from '../../components/ui/ScrollContent';
 import { TabHeader } from '../../components/ui/TabHeader';
 import { BalanceCard } from '../../components/wallet/BalanceCard';
-import { TopUpBanner } from '../../components/wallet/TopUpBanner';
 import { TransactionList } from '../../components/wallet/TransactionList';
 import { useWalletQueries } from '../../components/wallet/useWalletQueries';
 import { WalletSkeleton } from '../../components/wallet/WalletSkeleton';

@@ -7,7 +7,7 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollContent } from '../../components/ui/ScrollContent';
 import { Skeleton } from '../../components/ui/Skeleton';
-import { WithdrawalForm } from '../../components/wallet/WithdrawalForm';
+import { WithdrawalForm } from '../../components/withdrawal/WithdrawalForm';
 import { useCurrentPartner } from '../../hooks/useCurrentPartner';
 import type { RootScreenProps } from '../../navigation/types';
 import { api } from '../../services/api';

@@ -1,7 +1,12 @@
 import { z } from 'zod';
 
-import { createAmountSchema } from '../../utils/amountSchema';
-import { groupDigits } from '../../utils/formatNumber';
+import { groupDigits } from '../../utils/format/formatNumber';
+import { createAmountSchema } from '../../utils/schemas/amountSchema';
+import {
+  allowBlank,
+  createTextSchema,
+  MAXIMUM_NOTE_LENGTH,
+} from '../../utils/schemas/fieldSchemas';
 import type {
   Grade,
   Inspection,
@@ -10,7 +15,6 @@ import type {
   RcStatus,
   VehiclePart,
 } from '../generatedApi';
-import { allowBlank, createTextSchema, MAX_NOTE_LENGTH } from './fieldSchemas';
 
 export const VEHICLE_PARTS: VehiclePart[] = [
   'engine',
@@ -28,7 +32,7 @@ export const inspectionSchema = z.object({
     z.object({
       part: z.custom<VehiclePart>(),
       grade: z.custom<Grade>().nullable(),
-      note: allowBlank(createTextSchema(MAX_NOTE_LENGTH)),
+      note: allowBlank(createTextSchema(MAXIMUM_NOTE_LENGTH)),
       mediaId: z.string().nullable(),
     }),
   ),

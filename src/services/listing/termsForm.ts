@@ -1,15 +1,15 @@
 import { z } from 'zod';
 
 import { i18n } from '../../locales/i18n';
-import { createAmountSchema } from '../../utils/amountSchema';
-import { groupDigits } from '../../utils/formatNumber';
+import { groupDigits } from '../../utils/format/formatNumber';
+import { createAmountSchema } from '../../utils/schemas/amountSchema';
+import type { AuctionSummary, AuctionUpdateRequest } from '../generatedApi';
 import {
   findScheduleError,
   resolveSchedule,
   type ScheduleChoices,
   type TimeChoice,
-} from '../../utils/listingSchedule';
-import type { AuctionSummary, AuctionUpdateRequest } from '../generatedApi';
+} from './listingSchedule';
 
 const MINIMUM_BASE_PRICE = 1_000;
 

@@ -1,21 +1,21 @@
 import { z } from 'zod';
 
 import { i18n } from '../../locales/i18n';
-import { toIndianTime } from '../../utils/formatDate';
-import { groupDigits } from '../../utils/formatNumber';
-import { nameSchema } from '../../utils/nameSchema';
-import { parseKilometres } from '../../utils/parseNumber';
+import { toIndianTime } from '../../utils/format/formatDate';
+import { groupDigits } from '../../utils/format/formatNumber';
+import { parseKilometres } from '../../utils/input/parseNumber';
+import {
+  allowBlank,
+  createIntegerSchema,
+  createTextSchema,
+  MAXIMUM_NAME_LENGTH,
+} from '../../utils/schemas/fieldSchemas';
+import { nameSchema } from '../../utils/schemas/nameSchema';
 import type {
   FuelType,
   VehicleCreateRequest,
   VehicleDetail,
 } from '../generatedApi';
-import {
-  allowBlank,
-  createIntegerSchema,
-  createTextSchema,
-  MAX_NAME_LENGTH,
-} from './fieldSchemas';
 
 const MINIMUM_YEAR = 1980;
 const MAXIMUM_KILOMETRES = 999_999;
@@ -67,7 +67,7 @@ export function createVehicleSchema(
 ): z.ZodType<VehicleCreateRequest, VehicleValues> {
   const t = i18n.getFixedT(null, 'listing', 'errors');
   const currentYear = toIndianTime(nowMs).year();
-  const textSchema = createTextSchema(MAX_NAME_LENGTH);
+  const textSchema = createTextSchema(MAXIMUM_NAME_LENGTH);
   const yearSchema = createIntegerSchema(
     MINIMUM_YEAR,
     currentYear,

@@ -2,12 +2,12 @@ import moment from 'moment';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useGetServerTime } from '../../../hooks/useServerTime';
+import { useGetServerTime } from '../../../hooks/time/useServerTime';
 import { sizes } from '../../../theme/tokens';
-import { getCalendarWeeks } from '../../../utils/calendar';
-import { formatDate, toIndianTime } from '../../../utils/formatDate';
+import { formatDate, toIndianTime } from '../../../utils/format/formatDate';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
+import { getCalendarWeeks } from './calendarDates';
 import { CalendarHeader } from './CalendarHeader';
 import { PickerCell } from './PickerCell';
 

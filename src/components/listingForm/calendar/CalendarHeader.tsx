@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatMonth, toIndianTime } from '../../../utils/formatDate';
+import { formatMonth, toIndianTime } from '../../../utils/format/formatDate';
 import { Column } from '../../ui/Column';
 import { IconButton } from '../../ui/IconButton';
 import { Row } from '../../ui/Row';

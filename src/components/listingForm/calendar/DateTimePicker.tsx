@@ -2,16 +2,16 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useGetServerTime } from '../../../hooks/useServerTime';
-import { combineDayAndTime } from '../../../utils/calendar';
+import { useGetServerTime } from '../../../hooks/time/useServerTime';
 import {
   formatDay,
   formatInlineDateTime,
   formatTime,
-} from '../../../utils/formatDate';
+} from '../../../utils/format/formatDate';
 import { Button } from '../../ui/Button';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Calendar } from './Calendar';
+import { combineDayAndTime } from './calendarDates';
 import { TimePicker } from './TimePicker';
 
 interface DateTimePickerProps {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { toIndianTime } from '../../../utils/formatDate';
+import { toIndianTime } from '../../../utils/format/formatDate';
 import { Column } from '../../ui/Column';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';

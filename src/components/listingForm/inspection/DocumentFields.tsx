@@ -7,7 +7,7 @@ import type {
   InspectionValues,
   ParsedInspection,
 } from '../../../services/listing/inspectionForm';
-import { RUPEE_SIGN } from '../../../utils/formatNumber';
+import { RUPEE_SIGN } from '../../../utils/format/formatNumber';
 import { Card } from '../../ui/Card';
 import { NumberField } from '../../ui/NumberField';
 import { ChoiceField } from '../ChoiceField';

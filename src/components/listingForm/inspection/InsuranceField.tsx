@@ -7,7 +7,7 @@ import type {
   InspectionValues,
   ParsedInspection,
 } from '../../../services/listing/inspectionForm';
-import { formatDate, toIndianTime } from '../../../utils/formatDate';
+import { formatDate, toIndianTime } from '../../../utils/format/formatDate';
 import { BottomSheet } from '../../ui/BottomSheet';
 import { Button } from '../../ui/Button';
 import { Column } from '../../ui/Column';

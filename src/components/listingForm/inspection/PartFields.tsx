@@ -3,11 +3,11 @@ import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Grade, MediaItem } from '../../../services/generatedApi';
-import { MAX_NOTE_LENGTH } from '../../../services/listing/fieldSchemas';
 import type {
   InspectionValues,
   ParsedInspection,
 } from '../../../services/listing/inspectionForm';
+import { MAXIMUM_NOTE_LENGTH } from '../../../utils/schemas/fieldSchemas';
 import { Divider } from '../../ui/Divider';
 import { FormTextField } from '../../ui/FormTextField';
 import { TextLink } from '../../ui/TextLink';
@@ -66,7 +66,7 @@ export function PartFields({
             name={`parts.${index}.note`}
             label={t('inspection.note', { part })}
             placeholder={t('inspection.notePlaceholder')}
-            maxLength={MAX_NOTE_LENGTH}
+            maxLength={MAXIMUM_NOTE_LENGTH}
           />
           {photos.length > 0 && (
             <PhotoLinkField

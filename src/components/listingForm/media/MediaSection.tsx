@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  MAX_MEDIA_COUNTS,
-  MAX_VIDEO_DURATION_SEC,
+  MAXIMUM_MEDIA_COUNTS,
+  MAXIMUM_VIDEO_DURATION_SEC,
 } from '../../../config/mediaLimits';
 import { useAppDispatch } from '../../../hooks/useStore';
 import type { MediaKind } from '../../../services/generatedApi';
@@ -11,7 +11,7 @@ import {
   uploadRemoved,
   uploadRetried,
   type Upload,
-} from '../../../store/uploadsSlice';
+} from '../../../store/listing/uploadsSlice';
 import { Column } from '../../ui/Column';
 import { FieldMessage } from '../../ui/FieldMessage';
 import { SectionHeader } from '../../ui/SectionHeader';
@@ -42,7 +42,7 @@ export function MediaSection({
   const dispatch = useAppDispatch();
   const { items, uploads, totalCount, remainingCount } = media[kind];
   const { pickFromLibrary, libraryError } = useMediaLibrary(draftId, kind);
-  const limit = MAX_MEDIA_COUNTS[kind];
+  const limit = MAXIMUM_MEDIA_COUNTS[kind];
 
   function getName(index: number): string {
     return t(`media.${kind}.name`, { position: index + 1 });
@@ -65,7 +65,7 @@ export function MediaSection({
             {t(`media.${kind}.usage`, {
               used: totalCount,
               limit,
-              durationSec: MAX_VIDEO_DURATION_SEC,
+              durationSec: MAXIMUM_VIDEO_DURATION_SEC,
             })}
           </Text>
         }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch } from '../../../hooks/useStore';
 import type { MediaKind } from '../../../services/generatedApi';
-import { uploadQueued } from '../../../store/uploadsSlice';
+import { uploadQueued } from '../../../store/listing/uploadsSlice';
 import { CameraModal } from '../../camera/CameraModal';
 import { ErrorBanner } from '../../common/ErrorBanner';
 import { Banner } from '../../ui/Banner';

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useMediaUrl } from '../../../hooks/useMediaUrl';
 import type { MediaItem } from '../../../services/generatedApi';
 import { radii } from '../../../theme/tokens';
-import { formatCountdown } from '../../../utils/formatDuration';
+import { formatCountdown } from '../../../utils/format/formatDuration';
 import { Badge } from '../../ui/Badge';
 import { PressableScale } from '../../ui/PressableScale';
 import { RemoteImage } from '../../ui/RemoteImage';

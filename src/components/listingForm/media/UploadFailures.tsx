@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch } from '../../../hooks/useStore';
 import type { MediaKind } from '../../../services/generatedApi';
-import { uploadRetried, type Upload } from '../../../store/uploadsSlice';
+import {
+  uploadRetried,
+  type Upload,
+} from '../../../store/listing/uploadsSlice';
 import { Banner } from '../../ui/Banner';
 
 interface UploadFailuresProps {

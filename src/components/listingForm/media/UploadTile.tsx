@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Upload } from '../../../store/uploadsSlice';
+import type { Upload } from '../../../store/listing/uploadsSlice';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { Icon } from '../../ui/Icon';
 import { PressableScale } from '../../ui/PressableScale';

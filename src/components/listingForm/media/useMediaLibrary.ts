@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MAX_MEDIA_COUNTS } from '../../../config/mediaLimits';
+import { MAXIMUM_MEDIA_COUNTS } from '../../../config/mediaLimits';
 import { useDevice } from '../../../device/DeviceContext';
 import type { LocalMedia } from '../../../device/types';
 import { useAppDispatch } from '../../../hooks/useStore';
 import type { MediaKind } from '../../../services/generatedApi';
-import { uploadQueued } from '../../../store/uploadsSlice';
-import { validateLocalMedia } from '../../../utils/validateLocalMedia';
+import { uploadQueued } from '../../../store/listing/uploadsSlice';
+import { validateLocalMedia } from './validateLocalMedia';
 
 export type LibraryError =
   { type: 'denied' } | { type: 'failed'; message: string };
@@ -33,7 +33,7 @@ export function useMediaLibrary(
       const message =
         index < selectionLimit
           ? validateLocalMedia(media)
-          : t(`media.${kind}.tooMany`, { limit: MAX_MEDIA_COUNTS[kind] });
+          : t(`media.${kind}.tooMany`, { limit: MAXIMUM_MEDIA_COUNTS[kind] });
       if (message === null) {
         dispatch(uploadQueued({ draftId, media }));
       } else {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { countCheckedItems } from '../../../services/listing/inspectionForm';
 import type { ListingValues } from '../../../services/listing/listingDraft';
-import { formatVehicleName } from '../../../utils/formatVehicle';
+import { formatVehicleName } from '../../../utils/format/formatVehicle';
 import { MenuGroup } from '../../ui/MenuGroup';
 import { MenuRow } from '../../ui/MenuRow';
 import { formatUploadStatus } from '../formatUploadStatus';

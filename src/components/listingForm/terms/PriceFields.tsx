@@ -3,9 +3,9 @@ import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Terms, TermsValues } from '../../../services/listing/termsForm';
-import { RUPEE_SIGN } from '../../../utils/formatNumber';
+import { RUPEE_SIGN } from '../../../utils/format/formatNumber';
+import { FieldPair } from '../../ui/FieldPair';
 import { NumberField } from '../../ui/NumberField';
-import { FieldPair } from '../FieldPair';
 
 interface PriceFieldsProps {
   form: UseFormReturn<TermsValues, unknown, Terms>;

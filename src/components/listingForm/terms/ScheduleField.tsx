@@ -5,15 +5,14 @@ import { useTranslation } from 'react-i18next';
 import {
   useGetServerTime,
   useServerTimeSelector,
-} from '../../../hooks/useServerTime';
-import type { Terms, TermsValues } from '../../../services/listing/termsForm';
-import { roundUpToPickerStep } from '../../../utils/calendar';
-import { formatDateTime } from '../../../utils/formatDate';
+} from '../../../hooks/time/useServerTime';
 import {
   resolveSchedule,
   type ScheduleChoices,
   type TimeChoice,
-} from '../../../utils/listingSchedule';
+} from '../../../services/listing/listingSchedule';
+import type { Terms, TermsValues } from '../../../services/listing/termsForm';
+import { formatDateTime } from '../../../utils/format/formatDate';
 import { Badge } from '../../ui/Badge';
 import { BottomSheet } from '../../ui/BottomSheet';
 import { Chip } from '../../ui/Chip';
@@ -22,6 +21,7 @@ import { Column } from '../../ui/Column';
 import { FieldMessage } from '../../ui/FieldMessage';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
+import { roundUpToPickerStep } from '../calendar/calendarDates';
 import { DateTimePicker } from '../calendar/DateTimePicker';
 
 const PRESETS = {

@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useFormSubmission } from '../../../hooks/useFormSubmission';
-import { useGetServerTime } from '../../../hooks/useServerTime';
+import { useFormSubmission } from '../../../hooks/forms/useFormSubmission';
+import { useGetServerTime } from '../../../hooks/time/useServerTime';
 import type { AuctionDetail } from '../../../services/generatedApi';
 import { createTermsSchema } from '../../../services/listing/termsForm';
 import { ErrorBanner } from '../../common/ErrorBanner';

@@ -5,8 +5,8 @@ import { useAppDispatch } from '../../../hooks/useStore';
 import type { AuctionDetail } from '../../../services/generatedApi';
 import { findErrorStep } from '../../../services/listing/listingDraft';
 import type { Terms } from '../../../services/listing/termsForm';
-import { saveListing } from '../../../store/listingThunks';
-import { toastShown } from '../../../store/toastsSlice';
+import { saveListing } from '../../../store/listing/listingThunks';
+import { toastShown } from '../../../store/ui/toastsSlice';
 import type { StepProps } from '../StepLayout';
 import { useWaitForUploads } from './useWaitForUploads';
 

@@ -5,7 +5,7 @@ import {
   countUploads,
   selectDraftUploads,
   type Upload,
-} from '../../../store/uploadsSlice';
+} from '../../../store/listing/uploadsSlice';
 
 /**
  * The returned function resolves to the draft's failed uploads once none is pending.

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FUEL_TYPES } from '../../../services/fuelTypes';
 import type { VehicleCreateRequest } from '../../../services/generatedApi';
 import type { VehicleValues } from '../../../services/listing/vehicleForm';
+import { FUEL_TYPES } from '../../../services/vehicleEnums';
+import { FieldPair } from '../../ui/FieldPair';
 import { FormTextField } from '../../ui/FormTextField';
 import { NumberField } from '../../ui/NumberField';
 import { ChoiceField } from '../ChoiceField';
-import { FieldPair } from '../FieldPair';
 
 const NAME_INPUT_PROPS = {
   autoCapitalize: 'words',

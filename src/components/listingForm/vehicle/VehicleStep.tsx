@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useGetServerTime } from '../../../hooks/useServerTime';
+import { useGetServerTime } from '../../../hooks/time/useServerTime';
 import { applyFieldErrors } from '../../../services/applyFieldErrors';
 import { createVehicleSchema } from '../../../services/listing/vehicleForm';
 import { StepLayout, type StepProps } from '../StepLayout';
