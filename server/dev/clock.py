@@ -6,7 +6,7 @@ from motoboli.core.clock import SystemClock
 
 
 class AdjustableClock(SystemClock):
-    """Runs ahead of the system time. The offset is saved, so a restart never turns time back."""
+    """Runs ahead of the system time. The offset is saved, so it also applies after a restart."""
 
     def __init__(self, offset_path: Path) -> None:
         self._offset_path = offset_path

@@ -12,7 +12,7 @@ RESULT_ADAPTER = TypeAdapter(PaymentResult)
 
 
 class FakeGateway:
-    """Stands in for a payment provider, with signed callbacks and a status lookup."""
+    """Simulates a payment provider, with signed callbacks and a status lookup."""
 
     def __init__(self, public_url: str, signer: Signer) -> None:
         self.results: dict[UUID, PaymentResult] = {}

@@ -1,4 +1,4 @@
-"""The dev entry point: the real application with stand-ins and the dev routes."""
+"""The dev entry point: the real application with fake adapters and the dev routes."""
 
 from dataclasses import dataclass
 

@@ -9,7 +9,7 @@ from dev.seed.accounts import SEED_ACCOUNTS
 from motoboli.core.errors import NotFoundError
 from motoboli.core.fields import Email
 from motoboli.core.schemas import ApiModel
-from motoboli.health.router import Health
+from motoboli.health.schemas import Health
 from motoboli.scheduler import JobScheduler
 
 MAXIMUM_ADVANCE_SECONDS = 366 * 24 * 3600

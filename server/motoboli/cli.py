@@ -2,6 +2,7 @@
 
 import argparse
 import asyncio
+import inspect
 import sys
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
@@ -116,8 +117,10 @@ def build_parser() -> argparse.ArgumentParser:
 def main() -> None:
     arguments = build_parser().parse_args()
     try:
-        if coroutine := arguments.run_command(arguments):
-            asyncio.run(coroutine)
+        if inspect.iscoroutinefunction(arguments.run_command):
+            asyncio.run(arguments.run_command(arguments))
+        else:
+            arguments.run_command(arguments)
     except ValidationError as error:
         sys.exit(_format_validation_error(error))
     except DatabaseUnavailableError as error:

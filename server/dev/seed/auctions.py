@@ -32,8 +32,8 @@ from motoboli.wallets.service import lock_wallet
 from motoboli.watchlist.service import watch_auction
 
 # More than the deposit on any seeded bid.
-REFILL_AMOUNT = 25_000
-PROXY_HEADROOM = 12_000
+TOP_UP_AMOUNT = 25_000
+PROXY_MAXIMUM_OFFSET = 12_000
 
 
 async def seed_auction(
@@ -94,12 +94,12 @@ async def _seed_bids(
         if bidder is None or not _can_bid(bidder, auction):
             continue
         clock = FixedClock(auction.start_at + interval * (index + 1))
-        if (await lock_wallet(session, bidder.id)).available < REFILL_AMOUNT:
-            await fund_wallet(session, context, bidder.id, REFILL_AMOUNT, clock.now())
+        if (await lock_wallet(session, bidder.id)).available < TOP_UP_AMOUNT:
+            await fund_wallet(session, context, bidder.id, TOP_UP_AMOUNT, clock.now())
         amount = auction.minimum_bid + auction.min_increment * (index * 2 % 3)
         await place_bid(session, bidder.id, auction.id, BidRequest(amount=amount), clock)
         if email == MAIN_PARTNER.email and listing.main_partner == "proxy":
-            request = ProxyBidRequest(maximum_amount=amount + PROXY_HEADROOM)
+            request = ProxyBidRequest(maximum_amount=amount + PROXY_MAXIMUM_OFFSET)
             await set_proxy_bid(session, bidder.id, auction.id, request, clock)
 
 

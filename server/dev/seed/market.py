@@ -52,5 +52,5 @@ async def _seed_demo_market(session: AsyncSession, context: AppContext, operator
     await session.execute(
         update(Notification).where(Notification.created_at < read_before).values(is_read=True)
     )
-    # The mail of the replayed history would flood the console.
+    # Otherwise the console would print every mail of the seeded history.
     await session.execute(delete(OutboxEntry))

@@ -1,4 +1,4 @@
-"""Leaves a few items in each of the operators' request queues."""
+"""Creates a few items in each of the operators' request queues."""
 
 from datetime import timedelta
 

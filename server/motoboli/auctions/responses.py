@@ -1,4 +1,4 @@
-"""Builds auction responses. This is the one place that decides which fields a viewer may see."""
+"""Builds auction responses. Only this module decides which fields a viewer may see."""
 
 from dataclasses import dataclass
 from typing import Annotated

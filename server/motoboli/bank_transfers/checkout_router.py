@@ -1,4 +1,4 @@
-"""The page on which a partner pays. The signature in its URL stands in for a token."""
+"""The page on which a partner pays. The signature in its URL replaces the token."""
 
 from http import HTTPStatus
 from typing import Annotated

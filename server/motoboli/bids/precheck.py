@@ -25,7 +25,7 @@ SELECT_AUCTION_UNLESS_REPEATED = select(Auction).where(
 async def reject_bid_below_minimum(
     session: AsyncSession, partner_id: UUID, auction_id: UUID, request: BidRequest, now: datetime
 ) -> None:
-    """Refuse a low bid without the row lock, which is safe because a price only rises."""
+    """Reject a low bid without the row lock, which is safe because a price only rises."""
     parameters = {
         "auction_id": auction_id,
         "partner_id": partner_id,

@@ -1,4 +1,4 @@
-"""Input types that several features share. Each one normalises, then validates."""
+"""Input types that several features share. Each one normalizes, then validates."""
 
 from collections.abc import Callable
 from datetime import UTC, datetime
@@ -19,7 +19,7 @@ from motoboli.core.text import normalize_identifier, normalize_phone, normalize_
 
 MAXIMUM_AMOUNT = 10_000_000
 NO_CONTROL_CHARACTERS = r"^[^\x00-\x1f\x7f-\x9f]*$"
-# Unicode normalisation and address parsing take quadratic time, so length is checked first.
+# Unicode normalization and address parsing take quadratic time, so length is checked first.
 MAXIMUM_RAW_TEXT_LENGTH = 2_000
 MAXIMUM_EMAIL_LENGTH = 254
 

@@ -52,7 +52,7 @@ class BodyLimitMiddleware:
 
 
 class HttpsOnlyMiddleware:
-    """Refuses unencrypted requests, except health checks, and sends HSTS."""
+    """Rejects unencrypted requests, except health checks, and sends HSTS."""
 
     def __init__(self, app: ASGIApp) -> None:
         self.app = app

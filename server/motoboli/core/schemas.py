@@ -6,6 +6,7 @@ from pydantic.alias_generators import to_camel
 from motoboli.core.fields import LongText
 
 # Values by snake_case field name, from which a response model is built.
+# SQLAlchemy cannot type the values of a DictBundle; the model validates them.
 Fields = dict[str, Any]
 
 

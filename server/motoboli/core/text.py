@@ -1,4 +1,4 @@
-"""Normalisation of typed and pasted text."""
+"""Normalization of typed and pasted text."""
 
 import re
 import unicodedata

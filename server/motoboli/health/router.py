@@ -1,19 +1,13 @@
-from datetime import datetime
-
 from fastapi import APIRouter
 from sqlalchemy import select
 from sqlalchemy.exc import ProgrammingError
 
 from motoboli.core.errors import DatabaseUnavailableError
-from motoboli.core.schemas import ApiModel
 from motoboli.dependencies import Context, ReadSession
+from motoboli.health.schemas import Health
 from motoboli.partners.models import Partner
 
 router = APIRouter(tags=["health"])
-
-
-class Health(ApiModel):
-    server_time: datetime
 
 
 @router.get("/health")

@@ -7,17 +7,12 @@ from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from motoboli.core.errors import ConflictError, ErrorCode
+from motoboli.idempotency.errors import IdempotencyConflictError
 from motoboli.idempotency.models import IdempotencyKey
 from motoboli.idempotency.schemas import IdempotentRequest
 
 KEY_RETENTION = timedelta(days=30)
 INSERT_KEY = insert(IdempotencyKey).on_conflict_do_nothing()
-
-
-class IdempotencyConflictError(ConflictError):
-    code = ErrorCode.IDEMPOTENCY_CONFLICT
-    message = "This request was already sent with different details."
 
 
 @dataclass(frozen=True)

@@ -67,12 +67,12 @@ def _decode_photo(source: BinaryIO) -> Image.Image:
     image.draft(None, (math.ceil(image.width * scale), math.ceil(image.height * scale)))
     ImageOps.exif_transpose(image, in_place=True)
 
-    photo = _normalise_mode(image)
+    photo = _normalize_mode(image)
     photo.thumbnail((MAXIMUM_EDGE_PIXELS, MAXIMUM_EDGE_PIXELS), Image.Resampling.LANCZOS)
     return photo
 
 
-def _normalise_mode(image: Image.Image) -> Image.Image:
+def _normalize_mode(image: Image.Image) -> Image.Image:
     """Return image in mode L, RGB, RGBA or CMYK, which support resampling and ICC transforms."""
     if image.mode == "I;16":
         # convert() clips 16-bit samples instead of scaling them.

@@ -1,4 +1,4 @@
-"""Copies a video's picture and sound into a new MP4 container."""
+"""Copies the video and audio streams of a file into a new MP4 container."""
 
 from pathlib import Path
 

@@ -62,7 +62,7 @@ async def set_cover_photo(
     cover = _get_media(vehicle, media_id)
     if cover.kind != MediaKind.PHOTO:
         raise ConflictError("Only a photo can be the cover.")
-    vehicle.media.sort(key=lambda media: media is not cover)
+    vehicle.media = [cover, *(media for media in vehicle.media if media is not cover)]
     _renumber_media(vehicle.media)
     record_action(session, operator, "set_cover_photo", vehicle.id, clock.now())
     return vehicle
@@ -82,7 +82,7 @@ def _renumber_media(media_items: list[Media]) -> None:
 
 def _unlink_inspection_photo(vehicle: Vehicle, media_id: UUID) -> None:
     inspection = Inspection.model_validate(vehicle.inspection)
-    for condition in inspection.parts:
-        if condition.media_id == media_id:
-            condition.media_id = None
+    for part_condition in inspection.parts:
+        if part_condition.media_id == media_id:
+            part_condition.media_id = None
     vehicle.inspection = inspection.model_dump(mode="json")

@@ -16,13 +16,17 @@ from motoboli.core.errors import ValidationFailedError
 from motoboli.core.middleware import set_body_limit
 from motoboli.dependencies import Context
 from motoboli.media.errors import InvalidMediaError
+from motoboli.media.photos import MAXIMUM_PHOTO_MEGABYTES
 from motoboli.media.schemas import UploadRequest
-from motoboli.media.videos import MAXIMUM_VIDEO_BYTES
+from motoboli.media.videos import MAXIMUM_VIDEO_BYTES, MAXIMUM_VIDEO_MEGABYTES
 from motoboli.vehicles.queries import get_vehicle
 
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
 HASH_CHUNK_BYTES = 1024 * 1024
-TOO_LARGE_MESSAGE = "This file is too large. A photo can be 25 MB and a video 200 MB."
+TOO_LARGE_MESSAGE = (
+    "This file is too large. "
+    f"A photo can be {MAXIMUM_PHOTO_MEGABYTES} MB and a video {MAXIMUM_VIDEO_MEGABYTES} MB."
+)
 FORM_SCHEMA = {
     "type": "object",
     "required": ["file"],

@@ -25,10 +25,10 @@ async def check_quota(
         .filter_by(subject=subject, action=action)
         .order_by(RateLimitEvent.created_at.desc())
     )
-    for limit in (limit for limit in RATE_LIMITS if limit.action == action):
-        oldest_counted = await session.scalar(newest_first.offset(limit.maximum_count - 1).limit(1))
-        if oldest_counted and now < oldest_counted + limit.window:
-            raise RateLimitedError(limit.message, oldest_counted + limit.window - now)
+    for limit in RATE_LIMITS[action]:
+        window_start = await session.scalar(newest_first.offset(limit.maximum_count - 1).limit(1))
+        if window_start and now < window_start + limit.window:
+            raise RateLimitedError(limit.message, window_start + limit.window - now)
 
 
 def record_event(session: AsyncSession, action: LimitedAction, subject: str, now: datetime) -> None:

@@ -15,7 +15,7 @@ class Command(Enum):
     RESYNC = auto()
 
 
-# A string is a serialised event.
+# A string is a serialized event.
 QueueItem = str | Command
 EventQueue = asyncio.Queue[QueueItem]
 

@@ -1,4 +1,4 @@
-"""Feeds the hub from PostgreSQL's LISTEN, over one connection per worker process."""
+"""Forwards PostgreSQL's notifications to the hub, over one connection per worker process."""
 
 import asyncio
 import logging

@@ -41,7 +41,7 @@ class Vehicle(Base):
     # The JSON form of vehicles.inspection.Inspection.
     inspection: Mapped[dict[str, JsonValue]] = mapped_column(JSONB)
     search_text: Mapped[str]
-    # Make and model, normalised, so that different spellings of one model compare equal.
+    # Make and model, normalized, so that different spellings of one model compare equal.
     model_key: Mapped[str] = mapped_column(index=True)
     was_listed: Mapped[bool] = mapped_column(default=False)
     version: Mapped[int]

@@ -19,9 +19,12 @@ def validate_vehicle(vehicle: VehicleInput, photo_ids: Collection[UUID], now: da
         errors["year"] = f"Enter a year from {MINIMUM_YEAR} to {current_year}"
     elif registration_year is not None and not vehicle.year <= registration_year <= current_year:
         errors["registrationYear"] = f"Enter a year from {vehicle.year} to {current_year}"
-    if len({condition.part for condition in parts}) < len(parts):
+    if len({part_condition.part for part_condition in parts}) < len(parts):
         errors["inspection.parts"] = "Grade each part only once"
-    if any(condition.media_id and condition.media_id not in photo_ids for condition in parts):
+    if any(
+        part_condition.media_id and part_condition.media_id not in photo_ids
+        for part_condition in parts
+    ):
         errors["inspection.parts"] = "A part is linked to a photo that this vehicle does not have"
     if errors:
         raise ValidationFailedError(errors)
