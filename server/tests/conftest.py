@@ -50,6 +50,12 @@ async def partner(market):
 
 
 @pytest.fixture
+async def pending_partner(market):
+    """A newly registered partner, whose address is unconfirmed."""
+    return await market.register_partner()
+
+
+@pytest.fixture
 async def first_bidder(market):
     return await market.create_partner(balance=100_000)
 
@@ -63,3 +69,8 @@ async def second_bidder(market):
 async def live_auction(market):
     """Base price 50,000, increment 500, one hour left."""
     return await market.create_auction()
+
+
+@pytest.fixture
+async def vehicle(market):
+    return await market.create_vehicle()

@@ -76,7 +76,7 @@ async def test_removed_operator_cannot_sign_in(market, operator, run_command):
     assert get_error(response) == (401, "account_suspended")
 
 
-async def test_remove_operator_refuses_a_partner(partner, run_command):
+async def test_remove_operator_rejects_a_partner(partner, run_command):
     exit_message = await run_command(f"remove-operator --email {partner.email}")
 
     assert exit_message == "We could not find this operator."

@@ -17,15 +17,15 @@ from hypothesis.stateful import (
 from tests.support.auctions import cancel_auction
 from tests.support.client import get_error, read_json
 from tests.support.invariants import assert_invariants
-from tests.support.money import (
-    run_jobs_after,
-    send_sale_status,
+from tests.support.sales import send_sale_status
+from tests.support.withdrawals import (
     send_withdrawal,
     send_withdrawal_completion,
     send_withdrawal_decline,
 )
 
 RANDOM_SEED = 2
+SUSPENDED = (401, "account_suspended")
 # Small enough that some funds checks fail.
 INITIAL_BALANCES = (30_000, 7_000, 15_000)
 # The first is below the minimum deposit, so that a win can refund the excess.
@@ -79,10 +79,7 @@ class MarketStateMachine(RuleBasedStateMachine):
     def send_request(self, request):
         """Return the response. Only a conflict or a suspension is an expected error."""
         response = self.run_coroutine(request)
-        is_expected_error = response.status_code == 409 or get_error(response) == (
-            401,
-            "account_suspended",
-        )
+        is_expected_error = response.status_code == 409 or get_error(response) == SUSPENDED
         assert response.is_success or is_expected_error, response.text
         return response
 
@@ -134,7 +131,7 @@ class MarketStateMachine(RuleBasedStateMachine):
     @rule(auction=AUCTIONS, offers=OFFER_LISTS, minutes=st.sampled_from([60, 59, 31, 24 * 60]))
     def advance_time(self, auction, offers, minutes):
         self.place_bids(auction, offers)
-        self.run_coroutine(run_jobs_after(self.market, minutes=minutes))
+        self.run_coroutine(self.market.run_jobs_after(minutes=minutes))
         self.replace_finished_auctions()
 
     @precondition(lambda self: self.sold_auctions)

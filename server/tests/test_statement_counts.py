@@ -8,8 +8,9 @@ from sqlalchemy import Engine, event
 from tests.support.auctions import create_auctions, watch_auction
 from tests.support.client import read_json
 from tests.support.media_files import build_photo
-from tests.support.payloads import build_withdrawal
+from tests.support.top_ups import start_top_up
 from tests.support.uploads import upload_file
+from tests.support.withdrawals import request_withdrawal
 
 ITEM_COUNT = 3
 
@@ -37,15 +38,15 @@ def list_paged_paths(openapi_document):
     ]
 
 
-async def fill_every_list(market, bidder):
+async def populate_paged_routes(market, bidder):
     """Give each paged route ITEM_COUNT items or more. Return an auction with that many bids."""
     buyers = []
     for auction in await create_auctions(market, ITEM_COUNT):
         await market.register_partner()
         buyers.append(buyer := await market.create_partner(balance=15_000))
         await buyer.place_bid(auction, 50_000)
-        await buyer.post_json("/withdrawals", build_withdrawal())
-        await buyer.post_json("/top-ups", {"amount": 1_000})
+        await request_withdrawal(buyer)
+        await start_top_up(buyer, 1_000)
     # The fake gateway has no page on which to report a UTR.
     await market.execute_sql("UPDATE top_ups SET claimed_utr = payment_reference")
     await market.close_auction(auction)
@@ -68,12 +69,14 @@ async def fill_every_list(market, bidder):
 async def count_statements(client, path, limit):
     with record_statements() as statements:
         response = await client.get(httpx.URL(path).copy_add_param("limit", limit))
-    assert len(read_json(response)["items"]) == limit, f"fill_every_list does not fill {path}"
+    assert len(read_json(response)["items"]) == limit, (
+        f"populate_paged_routes does not populate {path}"
+    )
     return len(statements)
 
 
 async def test_statement_count_is_independent_of_page_size(market, first_bidder, operator):
-    auction = await fill_every_list(market, first_bidder)
+    auction = await populate_paged_routes(market, first_bidder)
     path_templates = [*list_paged_paths(market.app.openapi()), "/listings?status=closed"]
 
     for path_template in path_templates:

@@ -18,10 +18,14 @@ from schemathesis.specs.openapi.checks import (
 
 from dev.settings import SERVER_DIRECTORY
 from tests.api.permission_table import AUDIENCES_BY_ROUTE, ERRORS_BY_AUDIENCE
-from tests.support.client import read_json
+from tests.support.auctions import create_scheduled_auction
 from tests.support.market import BASE_URL
 from tests.support.media_files import build_photo
-from tests.support.payloads import build_auction_terms, build_vehicle, build_withdrawal
+from tests.support.payloads import build_auction_terms, build_vehicle
+from tests.support.sales import win_auction
+from tests.support.top_ups import start_top_up
+from tests.support.uploads import upload_file
+from tests.support.withdrawals import request_withdrawal
 
 # Per operation, caller and generation mode.
 REQUEST_COUNT = int(os.environ.get("GENERATED_REQUEST_COUNT", "8"))
@@ -44,24 +48,21 @@ def operations():
 @pytest.fixture
 async def ids_by_parameter(market, operator, first_bidder, second_bidder):
     """The ids of stored rows in several states, so that requests get past the 404."""
-    sold_auction = await market.create_auction()
-    await first_bidder.place_bid(sold_auction, 50_000)
-    await market.close_auction(sold_auction)
+    sold_auction = await win_auction(market, first_bidder)
     live_auction = await market.create_auction(basePrice=1_000)
     await second_bidder.set_proxy_bid(live_auction, 5_000)
-    scheduled_auction = await market.create_auction(start_delay=timedelta(hours=1))
+    scheduled_auction = await create_scheduled_auction(market)
     vehicle = await market.create_vehicle()
-    upload = await operator.post(f"/vehicles/{vehicle['id']}/media", files={"file": build_photo()})
     suspended_partner = await market.create_partner(balance=5_000)
     await market.suspend_partner(suspended_partner)
     partners = [await market.register_partner(), suspended_partner, second_bidder]
     resources_by_parameter = {
         "auction_id": [live_auction, sold_auction, scheduled_auction],
         "vehicle_id": [vehicle, live_auction["vehicle"]],
-        "media_id": [read_json(upload)],
+        "media_id": [await upload_file(operator, vehicle, build_photo())],
         "partner_id": [partner.profile for partner in partners],
-        "top_up_id": [await first_bidder.post_json("/top-ups", {"amount": 5_000})],
-        "withdrawal_id": [await first_bidder.post_json("/withdrawals", build_withdrawal())],
+        "top_up_id": [await start_top_up(first_bidder, 5_000)],
+        "withdrawal_id": [await request_withdrawal(first_bidder)],
         "notification_id": await first_bidder.list_items("/notifications"),
     }
     return {

@@ -17,14 +17,12 @@ from tests.support.client import get_error
 
 @pytest.fixture
 async def clients_by_caller(market, anonymous_client, partner, operator):
-    rejected_partner = await market.register_partner()
-    await operator.post_json(f"/partners/{rejected_partner.id}/reject", {"reason": "No licence"})
     suspended_partner = await market.create_partner()
     await market.suspend_partner(suspended_partner)
     return {
         "anonymous": anonymous_client,
         "pending": await market.register_partner(),
-        "rejected": rejected_partner,
+        "rejected": await market.create_rejected_partner(),
         "suspended": suspended_partner,
         "verified": partner,
         "operator": operator,

@@ -46,7 +46,7 @@ async def bidder(server, operator):
     return await server.create_partner(operator, balance=300_000)
 
 
-async def create_led_auction(server, operator, bidder):
+async def create_auction_with_bid(server, operator, bidder):
     auction = await server.create_auction(operator)
     await bidder.place_bid(auction, 50_000)
     return auction["id"]
@@ -72,7 +72,7 @@ async def count_winner_mails(server, bidder):
 
 
 async def test_sixty_due_auctions_are_settled_and_mailed_once(server, operator, bidder):
-    auction_ids = [await create_led_auction(server, operator, bidder) for _ in range(60)]
+    auction_ids = [await create_auction_with_bid(server, operator, bidder) for _ in range(60)]
 
     await end_auctions(server, bidder, auction_ids)
 
@@ -83,7 +83,9 @@ async def test_sixty_due_auctions_are_settled_and_mailed_once(server, operator, 
 
 
 async def test_auctions_settle_while_the_smtp_server_hangs(server, operator, bidder, monkeypatch):
-    first_id, *other_ids = [await create_led_auction(server, operator, bidder) for _ in range(4)]
+    first_id, *other_ids = [
+        await create_auction_with_bid(server, operator, bidder) for _ in range(4)
+    ]
     hang_started, hang_ended = asyncio.Event(), asyncio.Event()
     accept_message = server.smtp_server.handle_DATA
 

@@ -24,7 +24,7 @@ async def test_correct_code_returns_a_working_token(market, partner):
     assert (await client.get_json("/me"))["id"] == partner.id
 
 
-async def test_wrong_code_is_refused(market, partner):
+async def test_wrong_code_is_rejected(market, partner):
     code = await receive_code(market, partner.email)
 
     response = await submit_code(market, partner.email, build_wrong_code(code))
@@ -81,7 +81,7 @@ async def test_code_keeps_leading_zeros(market, partner, set_random_numbers):
 
 
 @pytest.mark.parametrize("typed_code", ["123 456", " 123456\n", "123-456", "१२३४५६"])
-async def test_typed_code_is_normalised(market, partner, set_random_numbers, typed_code):
+async def test_typed_code_is_normalized(market, partner, set_random_numbers, typed_code):
     set_random_numbers(123_456)
     await receive_code(market, partner.email)
 
@@ -136,7 +136,7 @@ async def test_wrong_code_error_is_the_same_for_an_unknown_address(
     assert unknown_response.json() == registered_response.json()
 
 
-async def test_guessed_code_of_an_unknown_address_is_refused(market, set_random_numbers):
+async def test_guessed_code_of_an_unknown_address_is_rejected(market, set_random_numbers):
     set_random_numbers(123_456)
     await request_code(market, UNKNOWN_EMAIL)
 

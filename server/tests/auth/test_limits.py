@@ -66,8 +66,7 @@ async def test_address_allows_twenty_wrong_codes(market, partner, wrong_count, e
 @pytest.mark.parametrize(("elapsed_hours", "expected_status"), [(23, 429), (24, 200)])
 async def test_wrong_code_limit_lasts_a_day(market, partner, elapsed_hours, expected_status):
     await submit_wrong_codes(market, partner.email, 20)
-    market.advance_clock(hours=elapsed_hours)
-    await market.run_jobs()
+    await market.run_jobs_after(hours=elapsed_hours)
     code = await receive_code(market, partner.email)
 
     response = await submit_code(market, partner.email, code)

@@ -35,14 +35,14 @@ async def test_sign_out_keeps_the_session_of_another_device(market, partner):
 @pytest.mark.parametrize(
     "header", [b"", b"Bearer", b"Bearer a.b.c", b"Basic YTpi", b"Bearer \xff\xfe.\xe9.\xe9"]
 )
-async def test_malformed_authorization_header_is_refused(anonymous_client, header):
+async def test_malformed_authorization_header_is_rejected(anonymous_client, header):
     response = await anonymous_client.get("/me", headers={"Authorization": header})
 
     assert get_error(response) == (401, "unauthenticated")
 
 
 @pytest.mark.parametrize(("key", "algorithm"), [("k" * 32, "HS256"), (None, "none")])
-async def test_token_without_the_server_signature_is_refused(partner, key, algorithm):
+async def test_token_without_the_server_signature_is_rejected(partner, key, algorithm):
     claims = jwt.decode(partner.token, options={"verify_signature": False})
     token = jwt.encode(claims, key, algorithm)
 

@@ -1,7 +1,7 @@
 import pytest
 
 from motoboli.bank_transfers.gateway import BankTransferGateway
-from tests.support.money import send_utr, start_top_up
+from tests.support.top_ups import send_utr, start_top_up
 
 
 @pytest.fixture

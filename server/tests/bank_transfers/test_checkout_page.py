@@ -3,17 +3,15 @@ from html import unescape
 
 import pytest
 
-from tests.support.money import (
-    OTHER_UTR,
-    UTR,
+from tests.support.payloads import OTHER_UTR, UTR
+from tests.support.top_ups import (
     get_top_up,
-    get_total,
-    run_jobs_after,
     send_transfer_confirmation,
     send_transfer_decline,
     send_utr,
     start_top_up,
 )
+from tests.support.wallets import get_wallet_total
 
 
 async def read_page(client, top_up):
@@ -60,7 +58,7 @@ async def test_reported_transfer_awaits_an_operator(market, partner, top_up):
 
     assert response.headers["Location"] == "/checkout/return"
     assert (await get_top_up(partner, top_up))["isAwaitingOperator"]
-    assert await get_total(market, partner) == 0
+    assert await get_wallet_total(market, partner) == 0
 
 
 async def test_reported_transfer_does_not_offer_a_second_payment(anonymous_client, reported_top_up):
@@ -71,7 +69,7 @@ async def test_reported_transfer_does_not_offer_a_second_payment(anonymous_clien
 
 
 async def test_reported_transfer_does_not_expire(market, partner, reported_top_up):
-    await run_jobs_after(market, days=3)
+    await market.run_jobs_after(days=3)
 
     assert (await get_top_up(partner, reported_top_up))["status"] == "pending"
 
@@ -125,7 +123,7 @@ async def test_declined_transfer_shows_its_reason_and_no_payment_link(
 
 
 async def test_transfer_can_be_reported_after_the_top_up_expired(market, partner, top_up):
-    await run_jobs_after(market, hours=24)
+    await market.run_jobs_after(hours=24)
 
     await send_utr(market, top_up)
 
@@ -154,7 +152,7 @@ async def test_gateway_accepts_no_callback(market, partner, top_up):
     response = await market.send_payment_callback(top_up)
 
     assert response.status_code == 401
-    assert await get_total(market, partner) == 0
+    assert await get_wallet_total(market, partner) == 0
 
 
 async def test_fonts_of_the_page_are_served(anonymous_client, top_up):

@@ -1,8 +1,10 @@
-from tests.support.money import OTHER_UTR, UTR, send_transfer_confirmation, start_top_up
+from tests.support.auctions import list_ids
+from tests.support.payloads import OTHER_UTR, UTR
+from tests.support.top_ups import send_transfer_confirmation, start_top_up
 
 
 async def list_transfer_ids(operator, **parameters):
-    return [item["id"] for item in await operator.list_items("/bank-transfers", **parameters)]
+    return list_ids(await operator.list_items("/bank-transfers", **parameters))
 
 
 async def test_queue_lists_only_reported_transfers(operator, partner, reported_top_up):

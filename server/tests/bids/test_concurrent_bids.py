@@ -4,7 +4,7 @@ import asyncio
 
 from tests.support.auctions import create_auctions, list_stored_bids, set_time_left
 from tests.support.client import get_error
-from tests.support.row_locks import hold_row_lock
+from tests.support.row_locks import hold_row_lock, hold_wallet_lock
 
 ACCEPTED = (201, None)
 
@@ -40,7 +40,7 @@ async def test_one_balance_cannot_fund_two_concurrent_bids(market):
     bidder = await market.create_partner(balance=5_000)
     auctions = await create_auctions(market, 2)
 
-    async with hold_row_lock(market, "wallets", bidder.profile, "partner_id") as queue_request:
+    async with hold_wallet_lock(market, bidder) as queue_request:
         bids = [await queue_request(bidder.send_bid(auction, 50_000)) for auction in auctions]
     responses = await asyncio.gather(*bids)
 
@@ -78,14 +78,12 @@ async def test_bids_queued_on_one_auction_do_not_block_another(market, first_bid
     assert get_error(response) == ACCEPTED
 
 
-async def test_close_job_does_not_overtake_an_uncommitted_extension(
+async def test_close_job_skips_an_auction_with_an_uncommitted_extension(
     market, live_auction, first_bidder
 ):
     set_time_left(market, live_auction, seconds=1)
 
-    async with hold_row_lock(
-        market, "wallets", first_bidder.profile, "partner_id"
-    ) as queue_request:
+    async with hold_wallet_lock(market, first_bidder) as queue_request:
         bid = await queue_request(first_bidder.send_bid(live_auction, 50_000))
         market.advance_clock(seconds=2)
         await market.run_jobs()

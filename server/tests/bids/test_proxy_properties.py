@@ -57,13 +57,12 @@ def test_mixed_offers_resolve_to_the_earliest_highest_amount(offers, min_increme
         if offer.amount < minimum_bid:
             continue
         valid_offers.append(offer)
+        has_maximum = leading_offer is not None and leading_offer.is_proxy
         resolution = resolve_offer(
             offer,
             minimum_bid=minimum_bid,
             min_increment=min_increment,
-            leader_maximum=leading_offer.amount
-            if leading_offer and leading_offer.is_proxy
-            else None,
+            leader_maximum=leading_offer.amount if has_maximum else None,
         )
         leading_offer = offer if resolution.does_offer_lead else leading_offer
         minimum_bid = resolution.price + min_increment

@@ -53,7 +53,7 @@ async def test_first_proxy_bid_leads_at_the_base_price(proxy_auction):
     assert (proxy_auction["myBidStatus"], proxy_auction["highestBid"]) == ("leading", 50_000)
 
 
-async def test_proxy_bid_beats_a_plain_bid_by_one_increment(
+async def test_proxy_bid_exceeds_a_plain_bid_by_one_increment(
     live_auction, first_bidder, second_bidder
 ):
     await first_bidder.place_bid(live_auction, 52_000)

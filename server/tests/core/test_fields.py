@@ -71,11 +71,11 @@ async def test_amount_can_be_one_crore(send_auction):
     assert response.status_code == 201
 
 
-def test_long_address_is_refused_before_it_is_parsed():
+def test_long_address_is_rejected_before_it_is_parsed():
     with pytest.raises(ValueError, match="address is longer than 254 characters"):
         normalize_email("a" * 250 + "@example.com")
 
 
-def test_long_text_is_refused_before_it_is_normalised():
+def test_long_text_is_rejected_before_it_is_normalized():
     with pytest.raises(ValidationError):
         TypeAdapter(Phone).validate_python("9000000123".ljust(2_001, "-"))

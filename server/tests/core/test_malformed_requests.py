@@ -122,7 +122,7 @@ async def test_huge_integer_in_a_query_is_a_field_error(operator, parameter):
         encode_cursor([10**30, 10**30]),
     ],
 )
-async def test_bad_cursor_is_a_field_error(operator, cursor):
+async def test_invalid_cursor_is_a_field_error(operator, cursor):
     response = await operator.get("/partners", params={"cursor": cursor})
 
     assert response.json()["details"]["fields"].keys() == {"cursor"}

@@ -5,15 +5,13 @@ import pytest
 from motoboli.deletion import jobs
 from tests.support.auctions import watch_auction
 from tests.support.client import get_error
-from tests.support.money import (
-    is_erased,
+from tests.support.deletion import is_erased
+from tests.support.sales import set_sale_statuses, win_auction
+from tests.support.withdrawals import (
     request_withdrawal,
-    run_jobs_after,
     send_full_withdrawal,
     send_withdrawal_completion,
     send_withdrawal_decline,
-    set_sale_statuses,
-    win_auction,
 )
 
 REGISTRATION = {
@@ -33,7 +31,7 @@ PERSONAL_VALUES = {*REGISTRATION.values(), *BANK_ACCOUNT.values()}
 
 
 @pytest.fixture
-async def departing_partner(market, operator, second_bidder, live_auction):
+async def partner_to_erase(market, operator, second_bidder, live_auction):
     """Has used every feature, emptied their wallet and requested deletion."""
     partner = await market.create_partner(balance=20_000, **REGISTRATION)
     await watch_auction(partner, live_auction)
@@ -68,14 +66,14 @@ async def read_financial_records(market):
     ]
 
 
-async def test_personal_data_remains_for_seven_days(market, departing_partner):
-    await run_jobs_after(market, days=7, seconds=-1)
+async def test_personal_data_remains_for_seven_days(market, partner_to_erase):
+    await market.run_jobs_after(days=7, seconds=-1)
 
     assert await find_personal_values(market) == PERSONAL_VALUES
 
 
-async def test_erasure_leaves_no_personal_data_in_any_table(market, departing_partner):
-    await run_jobs_after(market, days=7)
+async def test_erasure_leaves_no_personal_data_in_any_table(market, partner_to_erase):
+    await market.run_jobs_after(days=7)
 
     assert await find_personal_values(market) == set()
 
@@ -89,7 +87,7 @@ async def test_erasure_removes_what_operators_entered_for_a_suspended_partner(ma
     await send_withdrawal_completion(operator, response.json())
     await operator.post_json(f"/partners/{partner.id}/deletion-requests")
 
-    await run_jobs_after(market, days=7)
+    await market.run_jobs_after(days=7)
 
     assert await find_personal_values(market) == set()
 
@@ -99,25 +97,25 @@ async def test_rejected_partner_can_be_erased(market, operator):
     await operator.post_json(f"/partners/{partner.id}/reject", {"reason": "TL-ZZ-4471 has expired"})
     await partner.post_json("/deletion-requests")
 
-    await run_jobs_after(market, days=7)
+    await market.run_jobs_after(days=7)
 
     assert await find_personal_values(market) == set()
 
 
 @pytest.mark.parametrize("table_name", ["notifications", "watchlist_entries", "auth_sessions"])
-async def test_erasure_deletes_the_partners_activity(market, departing_partner, table_name):
-    await run_jobs_after(market, days=7)
+async def test_erasure_deletes_the_partners_activity(market, partner_to_erase, table_name):
+    await market.run_jobs_after(days=7)
 
     sql = f"SELECT * FROM {table_name} WHERE partner_id = :id"
-    assert await market.execute_sql(sql, id=departing_partner.id) == []
+    assert await market.execute_sql(sql, id=partner_to_erase.id) == []
 
 
-async def test_erasure_keeps_financial_records(market, departing_partner):
+async def test_erasure_keeps_financial_records(market, partner_to_erase):
     expected_records = await read_financial_records(market)
 
-    await run_jobs_after(market, days=7)
+    await market.run_jobs_after(days=7)
 
-    assert await is_erased(market, departing_partner)
+    assert await is_erased(market, partner_to_erase)
     assert await read_financial_records(market) == expected_records
 
 
@@ -127,7 +125,7 @@ async def test_erasure_keeps_other_partners_data(market, operator, partner, firs
     expected_notifications = await first_bidder.list_items("/notifications")
     await partner.post_json("/deletion-requests")
 
-    await run_jobs_after(market, days=7)
+    await market.run_jobs_after(days=7)
 
     assert await operator.list_items("/withdrawals") == expected_withdrawals
     assert await first_bidder.list_items("/notifications") == expected_notifications
@@ -136,14 +134,14 @@ async def test_erasure_keeps_other_partners_data(market, operator, partner, firs
 async def test_erasure_revokes_tokens(market, partner):
     await partner.post_json("/deletion-requests")
 
-    await run_jobs_after(market, days=7)
+    await market.run_jobs_after(days=7)
 
     assert get_error(await partner.get("/me")) == (401, "unauthenticated")
 
 
 async def test_erased_address_can_register_again(market, partner):
     await partner.post_json("/deletion-requests")
-    await run_jobs_after(market, days=7)
+    await market.run_jobs_after(days=7)
 
     new_partner = await market.create_partner(email=partner.email)
 
@@ -154,7 +152,7 @@ async def test_cancelled_request_erases_nothing(market, partner):
     await partner.post_json("/deletion-requests")
     await partner.delete("/deletion-requests/mine")
 
-    await run_jobs_after(market, days=7)
+    await market.run_jobs_after(days=7)
 
     assert await partner.get_json("/me") == partner.profile
 
@@ -166,6 +164,6 @@ async def test_failed_erasure_does_not_block_the_next(market, monkeypatch):
     erase_account = AsyncMock(wraps=jobs.erase_account, side_effect=[RuntimeError, DEFAULT])
     monkeypatch.setattr(jobs, "erase_account", erase_account)
 
-    await run_jobs_after(market, days=7)
+    await market.run_jobs_after(days=7)
 
     assert sorted([await is_erased(market, partner) for partner in partners]) == [False, True]

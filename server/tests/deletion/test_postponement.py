@@ -1,14 +1,13 @@
 from unittest.mock import AsyncMock
 
-from tests.support.money import (
-    get_total,
-    is_erased,
+from tests.support.deletion import is_erased
+from tests.support.sales import win_auction
+from tests.support.top_ups import start_top_up
+from tests.support.wallets import get_wallet_total
+from tests.support.withdrawals import (
     request_withdrawal,
-    run_jobs_after,
     send_full_withdrawal,
     send_withdrawal_completion,
-    start_top_up,
-    win_auction,
 )
 
 
@@ -30,7 +29,7 @@ async def test_pending_top_up_postpones_erasure(market, operator, partner, monke
     await start_top_up(partner)
     await partner.post_json("/deletion-requests")
 
-    await run_jobs_after(market, days=7)
+    await market.run_jobs_after(days=7)
 
     assert not await is_erased(market, partner)
     assert await list_blockers(operator) == [["pending_top_up"]]
@@ -40,7 +39,7 @@ async def test_pending_withdrawal_postpones_erasure(market, operator, first_bidd
     await request_withdrawal(first_bidder, amount=100_000)
     await first_bidder.post_json("/deletion-requests")
 
-    await run_jobs_after(market, days=7)
+    await market.run_jobs_after(days=7)
 
     assert not await is_erased(market, first_bidder)
     assert await list_blockers(operator) == [["pending_withdrawal"]]
@@ -51,7 +50,7 @@ async def test_unfinished_sale_postpones_erasure(market, operator):
     await win_auction(market, winner, price=50_000)
     await winner.post_json("/deletion-requests")
 
-    await run_jobs_after(market, days=7)
+    await market.run_jobs_after(days=7)
 
     assert not await is_erased(market, winner)
     assert await list_blockers(operator) == [["unfinished_sale"]]
@@ -71,7 +70,7 @@ async def test_queue_item_has_the_deadline_and_the_partners_phone(
 async def test_erasure_resumes_when_the_blocker_is_resolved(market, operator, first_bidder):
     withdrawal = await request_withdrawal(first_bidder, amount=100_000)
     await first_bidder.post_json("/deletion-requests")
-    await run_jobs_after(market, days=7)
+    await market.run_jobs_after(days=7)
 
     await send_withdrawal_completion(operator, withdrawal)
     await market.run_jobs()
@@ -101,5 +100,5 @@ async def test_bank_details_of_a_returned_late_payment_are_erased(
     await send_withdrawal_completion(operator, response.json())
     await market.run_jobs()
 
-    assert await get_total(market, partner) == 0
+    assert await get_wallet_total(market, partner) == 0
     assert await market.execute_sql("SELECT account_number FROM withdrawals") == [("",)]

@@ -1,5 +1,7 @@
 from tests.support.client import get_error
-from tests.support.money import race_for_wallet, run_jobs_after, send_withdrawal, start_top_up
+from tests.support.row_locks import race_for_wallet
+from tests.support.top_ups import start_top_up
+from tests.support.withdrawals import send_withdrawal
 
 
 async def test_top_up_racing_an_earlier_request_is_not_created(market, partner):
@@ -18,7 +20,7 @@ async def test_top_up_racing_a_later_request_stays_withdrawable(market, partner)
         market, partner, start_top_up(partner, 10_000), partner.post_json("/deletion-requests")
     )
     await market.send_payment_callback(top_up)
-    await run_jobs_after(market, days=7)
+    await market.run_jobs_after(days=7)
 
     response = await send_withdrawal(partner, amount=10_000)
 

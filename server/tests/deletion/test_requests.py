@@ -1,5 +1,7 @@
+from tests.support.audit import list_audit_actions
 from tests.support.client import get_error, read_json
-from tests.support.money import list_audit_actions, request_withdrawal, start_top_up
+from tests.support.top_ups import start_top_up
+from tests.support.withdrawals import request_withdrawal
 
 
 async def test_request_states_its_removal_date_and_deadline(partner):

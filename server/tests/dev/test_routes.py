@@ -5,6 +5,7 @@ import pytest
 from dev.clock import AdjustableClock
 from tests.support.client import get_error
 from tests.support.payloads import build_auction_terms, build_registration, build_vehicle
+from tests.support.top_ups import start_top_up
 
 
 @pytest.fixture
@@ -75,7 +76,7 @@ def test_clock_offset_survives_a_restart(tmp_path):
     ("action", "expected_status"), [("confirm", "success"), ("fail", "failed")]
 )
 async def test_payment_route_delivers_the_callback(partner, action, expected_status):
-    top_up = await partner.post_json("/top-ups", {"amount": 10_000})
+    top_up = await start_top_up(partner, 10_000)
 
     await partner.post_json(f"/dev/payments/{top_up['id']}/{action}")
 
@@ -83,7 +84,7 @@ async def test_payment_route_delivers_the_callback(partner, action, expected_sta
 
 
 async def test_fake_checkout_page_shows_the_amount(partner):
-    top_up = await partner.post_json("/top-ups", {"amount": 120_000})
+    top_up = await start_top_up(partner, 120_000)
 
     response = await partner.get(top_up["checkoutUrl"])
 
@@ -91,7 +92,7 @@ async def test_fake_checkout_page_shows_the_amount(partner):
 
 
 async def test_paid_fake_checkout_credits_the_wallet_and_returns(partner):
-    top_up = await partner.post_json("/top-ups", {"amount": 10_000})
+    top_up = await start_top_up(partner, 10_000)
 
     response = await partner.post(top_up["checkoutUrl"], data={"is_paid": "true"})
 

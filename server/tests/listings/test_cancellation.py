@@ -66,7 +66,7 @@ async def test_cancellation_at_end_time_is_a_conflict_before_the_job_runs(
     assert get_error(response) == (409, "conflict")
 
 
-async def test_bid_just_ahead_of_a_cancellation_is_voided(market, live_auction, first_bidder):
+async def test_bid_queued_before_a_cancellation_is_voided(market, live_auction, first_bidder):
     async with hold_row_lock(market, "auctions", live_auction) as queue_request:
         bid = await queue_request(first_bidder.send_bid(live_auction, 50_000))
         cancellation = await queue_request(cancel_auction(market, live_auction))
@@ -77,7 +77,7 @@ async def test_bid_just_ahead_of_a_cancellation_is_voided(market, live_auction, 
     assert (await first_bidder.get_wallet())["held"] == 0
 
 
-async def test_bid_just_behind_a_cancellation_is_closed(market, live_auction, first_bidder):
+async def test_bid_queued_after_a_cancellation_is_closed(market, live_auction, first_bidder):
     async with hold_row_lock(market, "auctions", live_auction) as queue_request:
         cancellation = await queue_request(cancel_auction(market, live_auction))
         bid = await queue_request(first_bidder.send_bid(live_auction, 50_000))

@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from tests.support.auctions import cancel_auction, create_scheduled_auction, get_time
+from tests.support.audit import list_audit_actions
 from tests.support.client import get_error, read_json
 from tests.support.payloads import build_auction_terms
 from tests.support.row_locks import hold_row_lock
@@ -93,8 +94,5 @@ async def test_each_listing_action_is_audited(market, auction, operator):
     await send_edit(operator, auction, basePrice=45_000)
     await cancel_auction(market, auction)
 
-    rows = await market.execute_sql(
-        "SELECT action FROM audit_events WHERE subject_id = :id ORDER BY action", id=auction["id"]
-    )
-
-    assert rows == [("cancel_auction",), ("create_auction",), ("update_auction",)]
+    actions = await list_audit_actions(market, auction["id"])
+    assert actions == ["cancel_auction", "create_auction", "update_auction"]

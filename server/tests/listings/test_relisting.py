@@ -2,6 +2,7 @@ import pytest
 
 from tests.support.auctions import cancel_auction
 from tests.support.payloads import build_auction_terms
+from tests.support.sales import set_sale_statuses
 
 
 async def send_relisting(market, auction):
@@ -30,7 +31,7 @@ async def test_unsold_listing_offers_relisting_once(market, live_auction, operat
 
 
 @pytest.mark.parametrize(
-    ("sale_steps", "can_relist"),
+    ("sale_statuses", "can_relist"),
     [
         ([], False),
         (["paid"], False),
@@ -40,12 +41,11 @@ async def test_unsold_listing_offers_relisting_once(market, live_auction, operat
     ],
 )
 async def test_won_vehicle_can_be_relisted_only_after_a_failed_sale(
-    market, live_auction, first_bidder, operator, sale_steps, can_relist
+    market, live_auction, first_bidder, operator, sale_statuses, can_relist
 ):
     await first_bidder.place_bid(live_auction, 50_000)
     await market.close_auction(live_auction)
-    for status in sale_steps:
-        await operator.post_json(f"/sales/{live_auction['id']}/status", {"status": status})
+    await set_sale_statuses(operator, live_auction, *sale_statuses)
 
     [listing] = await operator.list_items("/listings", status="closed")
     response = await send_relisting(market, live_auction)

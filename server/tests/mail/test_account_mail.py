@@ -1,6 +1,3 @@
-import pytest
-
-
 async def deliver_queued_mail(market, partner):
     """Run the jobs and return only the mail that they send to partner."""
     market.mail_sender.deliveries.clear()
@@ -8,25 +5,18 @@ async def deliver_queued_mail(market, partner):
     return market.mail_sender.list_mail(partner.email)
 
 
-@pytest.fixture
-async def unconfirmed_partner(market):
-    return await market.register_partner()
+async def test_verification_is_mailed_to_an_unconfirmed_address(market, operator, pending_partner):
+    await operator.post_json(f"/partners/{pending_partner.id}/verify")
 
-
-async def test_verification_is_mailed_to_an_unconfirmed_address(
-    market, operator, unconfirmed_partner
-):
-    await operator.post_json(f"/partners/{unconfirmed_partner.id}/verify")
-
-    (mail,) = await deliver_queued_mail(market, unconfirmed_partner)
+    (mail,) = await deliver_queued_mail(market, pending_partner)
 
     assert mail.subject == "Your MotoBoli account is verified"
 
 
-async def test_rejection_mail_states_the_reason(market, operator, unconfirmed_partner):
-    await operator.post_json(f"/partners/{unconfirmed_partner.id}/reject", {"reason": "No licence"})
+async def test_rejection_mail_states_the_reason(market, operator, pending_partner):
+    await operator.post_json(f"/partners/{pending_partner.id}/reject", {"reason": "No licence"})
 
-    (mail,) = await deliver_queued_mail(market, unconfirmed_partner)
+    (mail,) = await deliver_queued_mail(market, pending_partner)
 
     assert "Reason: No licence" in mail.body
 
@@ -51,14 +41,14 @@ async def test_reinstatement_is_mailed(market, operator, partner):
 
 
 async def test_unconfirmed_address_gets_no_other_mail(
-    market, operator, unconfirmed_partner, live_auction
+    market, operator, pending_partner, live_auction
 ):
-    await operator.post_json(f"/partners/{unconfirmed_partner.id}/verify")
+    await operator.post_json(f"/partners/{pending_partner.id}/verify")
     await market.run_jobs()
 
-    await market.fund_wallet(unconfirmed_partner, 10_000)
-    await unconfirmed_partner.place_bid(live_auction, 50_000)
-    await market.suspend_partner(unconfirmed_partner)
+    await market.fund_wallet(pending_partner, 10_000)
+    await pending_partner.place_bid(live_auction, 50_000)
+    await market.suspend_partner(pending_partner)
     market.advance_clock(hours=1)
 
-    assert await deliver_queued_mail(market, unconfirmed_partner) == []
+    assert await deliver_queued_mail(market, pending_partner) == []

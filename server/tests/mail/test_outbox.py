@@ -66,8 +66,7 @@ async def test_concurrent_workers_send_each_mail_once(market, enqueue_mail):
 
 async def test_retries_end_after_seven_days(market, enqueue_mail):
     send_mail = await enqueue_mail(1, DELIVERY_ERROR)
-    market.advance_clock(days=7, seconds=1)
-    await market.run_jobs()
+    await market.run_jobs_after(days=7, seconds=1)
     market.advance_clock(hours=2)
 
     await market.run_jobs()

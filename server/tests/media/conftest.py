@@ -5,11 +5,6 @@ from tests.support.uploads import upload_file
 
 
 @pytest.fixture
-async def vehicle(market):
-    return await market.create_vehicle()
-
-
-@pytest.fixture
 async def uploaded_photo(operator, vehicle):
     return await upload_file(operator, vehicle, build_photo())
 

@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.auctions import list_ids
+from tests.support.audit import list_audit_actions
 from tests.support.client import get_error
 from tests.support.media_files import build_photo
 from tests.support.uploads import get_vehicle, list_stored_files, upload_file
@@ -83,3 +84,11 @@ async def test_media_cannot_change_while_live(market, operator, vehicle, uploade
     responses = [await operator.delete(path), await operator.post(f"{path}/cover")]
 
     assert list(map(get_error, responses)) == [(409, "conflict")] * 2
+
+
+async def test_each_media_change_is_audited(market, operator, vehicle, uploaded_photo):
+    await operator.post_json(f"{build_media_path(uploaded_photo)}/cover")
+    await operator.delete(build_media_path(uploaded_photo))
+
+    actions = await list_audit_actions(market, vehicle["id"])
+    assert actions == ["add_media", "create_vehicle", "remove_media", "set_cover_photo"]

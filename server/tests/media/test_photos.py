@@ -45,8 +45,8 @@ def list_segment_names(image):
     return [name for name, _ in image.applist]
 
 
-def approximate_colour(colour):
-    return pytest.approx(colour, abs=12)
+def approximate_color(color):
+    return pytest.approx(color, abs=12)
 
 
 def build_profile_with_red_and_blue_swapped():
@@ -85,8 +85,8 @@ def test_photo_with_orientation_6_is_stored_upright(store_photo, thumbnail_path,
     photo = store_photo(content)
 
     assert photo.size == read_image(thumbnail_path).size == (64, 96)
-    assert photo.getpixel((32, 8)) == approximate_colour(RED)
-    assert photo.getpixel((32, 88)) == approximate_colour(BLUE)
+    assert photo.getpixel((32, 8)) == approximate_color(RED)
+    assert photo.getpixel((32, 88)) == approximate_color(BLUE)
 
 
 @pytest.mark.parametrize("image_format", ACCEPTED_FORMATS)
@@ -121,25 +121,25 @@ def test_icc_profile_is_applied(store_photo, image_format, mode):
 
     photo = store_photo(encode_image(image, image_format, icc_profile=icc_profile))
 
-    assert photo.getpixel((8, 8)) == approximate_colour(BLUE)
+    assert photo.getpixel((8, 8)) == approximate_color(BLUE)
 
 
 def test_corrupt_icc_profile_is_ignored(store_photo):
     photo = store_photo(encode_image(build_image(), "JPEG", icc_profile=b"corrupt"))
 
-    assert photo.getpixel((8, 8)) == approximate_colour(RED)
+    assert photo.getpixel((8, 8)) == approximate_color(RED)
 
 
 def test_cmyk_photo_is_converted_to_rgb(store_photo):
     photo = store_photo(encode_image(build_image().convert("CMYK"), "JPEG"))
 
-    assert photo.getpixel((8, 8)) == approximate_colour(RED)
+    assert photo.getpixel((8, 8)) == approximate_color(RED)
 
 
-def test_16_bit_greyscale_keeps_its_brightness(store_photo):
+def test_16_bit_grayscale_keeps_its_brightness(store_photo):
     photo = store_photo(encode_image(Image.new("I;16", (16, 16), 0x8000), "PNG"))
 
-    assert photo.getpixel((8, 8)) == approximate_colour((128, 128, 128))
+    assert photo.getpixel((8, 8)) == approximate_color((128, 128, 128))
 
 
 def test_photo_at_the_byte_limit_is_accepted(store_photo):
@@ -184,6 +184,7 @@ def test_truncated_photo_is_rejected_without_output(
     assert list(tmp_path.iterdir()) == []
 
 
+# Pillow warns about the corrupt EXIF data that this test creates.
 @pytest.mark.filterwarnings("ignore::UserWarning:PIL")
 @pytest.mark.parametrize("image_format", ACCEPTED_FORMATS)
 def test_corrupt_photo_raises_only_media_errors(store_photo, image_format):

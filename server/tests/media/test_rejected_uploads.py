@@ -5,16 +5,12 @@ import pytest
 
 from tests.support.client import get_error
 from tests.support.media_files import build_photo, build_video
-from tests.support.row_locks import hold_row_lock
+from tests.support.row_locks import hold_row_lock, list_blocked_process_ids
 from tests.support.uploads import list_stored_files, send_file
 
 MEGABYTE = 1024 * 1024
 MULTIPART_HEADERS = {"Content-Type": "multipart/form-data; boundary=part"}
 FILE_PART_START = b'--part\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n'
-TERMINATE_BLOCKED_CONNECTIONS = """
-    SELECT pg_terminate_backend(pid) FROM pg_stat_activity
-    WHERE datname = current_database() AND wait_event_type = 'Lock'
-"""
 
 
 class UnboundedUpload:
@@ -123,7 +119,8 @@ async def test_live_vehicle_accepts_no_upload(live_auction, operator):
 async def test_lost_database_connection_fails_the_upload(market, operator, vehicle):
     async with hold_row_lock(market, "vehicles", vehicle) as queue_request:
         upload = await queue_request(send_file(operator, vehicle, build_photo()))
-        await market.execute_sql(TERMINATE_BLOCKED_CONNECTIONS)
+        [process_id] = await list_blocked_process_ids(market)
+        await market.execute_sql("SELECT pg_terminate_backend(:id)", id=process_id)
         response = await upload
 
     assert get_error(response) == (503, "service_unavailable")

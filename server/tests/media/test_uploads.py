@@ -23,7 +23,7 @@ async def test_rotated_photo_is_served_upright_without_metadata(operator, vehicl
         assert (image.size, dict(image.getexif())) == ((64, 96), {})
 
 
-async def test_video_is_recognised_by_content_and_gets_a_poster(operator, uploaded_video):
+async def test_video_is_recognized_by_content_and_gets_a_poster(operator, uploaded_video):
     poster = await download_image(operator, uploaded_video["thumbUrl"])
 
     assert (uploaded_video["kind"], uploaded_video["durationSec"]) == ("video", 2)

@@ -81,17 +81,17 @@ def test_rotation_is_kept(store_video, video_path, rotation):
 
 
 @pytest.mark.parametrize(
-    ("rotation", "expected_size", "expected_top_left_colour"),
+    ("rotation", "expected_size", "expected_top_left_color"),
     [(0, (96, 64), RED), (-90, (64, 96), RED), (90, (64, 96), BLUE), (180, (96, 64), BLUE)],
 )
 def test_poster_is_an_upright_jpeg(
-    store_video, poster_path, rotation, expected_size, expected_top_left_colour
+    store_video, poster_path, rotation, expected_size, expected_top_left_color
 ):
     store_video(build_video(rotation=rotation))
 
     with Image.open(poster_path) as poster:
         assert (poster.format, poster.size) == ("JPEG", expected_size)
-        assert poster.getpixel((8, 8)) == pytest.approx(expected_top_left_colour, abs=12)
+        assert poster.getpixel((8, 8)) == pytest.approx(expected_top_left_color, abs=12)
 
 
 @pytest.mark.parametrize("container_format", ["mp4", "mov"])

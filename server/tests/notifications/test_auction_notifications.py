@@ -4,15 +4,14 @@ from tests.support.auctions import (
     set_time_left,
     watch_auction,
 )
-
-
-async def list_notifications(partner, auction):
-    notifications = await partner.list_items("/notifications")
-    return [item for item in notifications if item["auctionId"] == auction["id"]]
+from tests.support.notifications import list_notifications
 
 
 async def list_kinds(partner, auction):
-    return [notification["kind"] for notification in await list_notifications(partner, auction)]
+    return [
+        notification["kind"]
+        for notification in await list_notifications(partner, auctionId=auction["id"])
+    ]
 
 
 async def test_outbid_leader_is_told_the_new_price(live_auction, first_bidder, second_bidder):
@@ -20,7 +19,7 @@ async def test_outbid_leader_is_told_the_new_price(live_auction, first_bidder, s
 
     await second_bidder.place_bid(live_auction, 120_000)
 
-    [notification] = await list_notifications(first_bidder, live_auction)
+    [notification] = await list_notifications(first_bidder, auctionId=live_auction["id"])
     assert notification["kind"] == "outbid"
     assert "Royal Enfield Classic 350" in notification["title"]
     assert "₹1,20,000" in notification["message"]
@@ -55,7 +54,7 @@ async def test_opening_gives_watchers_the_closing_time_in_ist(market, partner):
 
     await market.run_jobs()
 
-    [notification] = await list_notifications(partner, auction)
+    [notification] = await list_notifications(partner, auctionId=auction["id"])
     assert notification["kind"] == "auction_opened"
     assert "10 Mar, 2:00 pm" in notification["message"]
 
@@ -110,6 +109,6 @@ async def test_cancellation_gives_each_bidder_and_watcher_the_reason_once(
     await cancel_auction(market, live_auction, "The seller withdrew it")
 
     for recipient in first_bidder, second_bidder, partner:
-        [notification] = await list_notifications(recipient, live_auction)
+        [notification] = await list_notifications(recipient, auctionId=live_auction["id"])
         assert notification["kind"] == "cancelled"
         assert "The seller withdrew it" in notification["message"]

@@ -1,10 +1,9 @@
-from tests.support.money import (
+from tests.support.sales import set_sale_statuses, win_auction
+from tests.support.top_ups import start_top_up
+from tests.support.withdrawals import (
     request_withdrawal,
     send_withdrawal_completion,
     send_withdrawal_decline,
-    set_sale_statuses,
-    start_top_up,
-    win_auction,
 )
 
 EMPTY_COUNTS = {"partners": 0, "bankTransfers": 0, "withdrawals": 0, "sales": 0, "deletions": 0}

@@ -31,7 +31,7 @@ async def test_registration_cannot_set_role_status_or_confirmation(market):
     assert expected_fields.items() <= (await partner.get_json("/me")).items()
 
 
-async def test_registered_address_is_refused_without_a_token(anonymous_client, partner):
+async def test_registered_address_is_rejected_without_a_token(anonymous_client, partner):
     registration = build_registration(email=f" {partner.email.upper()} ")
 
     response = await anonymous_client.post("/partners", json=registration)
@@ -90,7 +90,7 @@ async def test_concurrent_registrations_create_one_account(anonymous_client):
         ("licenceNo", "  ", None),
     ],
 )
-async def test_typed_value_is_normalised(market, field, typed_value, expected_value):
+async def test_typed_value_is_normalized(market, field, typed_value, expected_value):
     partner = await market.register_partner(**{field: typed_value})
 
     assert (await partner.get_json("/me"))[field] == expected_value

@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.auctions import list_ids
 from tests.support.client import get_error
 
 NEW_DETAILS = {
@@ -12,10 +13,8 @@ NEW_DETAILS = {
 
 
 @pytest.fixture
-async def rejected_partner(market, operator):
-    partner = await market.register_partner()
-    await operator.post_json(f"/partners/{partner.id}/reject", {"reason": "No trade licence"})
-    return partner
+async def rejected_partner(market):
+    return await market.create_rejected_partner()
 
 
 async def test_resubmission_stores_the_details_and_clears_the_rejection(rejected_partner):
@@ -42,7 +41,7 @@ async def test_resubmission_goes_to_the_end_of_the_queue(market, operator, rejec
     await rejected_partner.put_json("/me", NEW_DETAILS)
 
     queue = await operator.list_items("/partners")
-    assert [item["id"] for item in queue] == [pending_partner.id, rejected_partner.id]
+    assert list_ids(queue) == [pending_partner.id, rejected_partner.id]
 
 
 async def test_repeated_resubmission_returns_the_first_result(market, rejected_partner):

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.money import start_top_up
+from tests.support.top_ups import start_top_up
 
 
 @pytest.fixture

@@ -6,7 +6,9 @@ import pytest
 from dev.gateway import SIGNATURE_HEADER
 from motoboli.payments.gateway import PaymentResult
 from tests.support.client import get_error
-from tests.support.money import get_top_up, get_total, list_notifications, start_top_up
+from tests.support.notifications import list_notifications
+from tests.support.top_ups import get_top_up, start_top_up
+from tests.support.wallets import get_wallet_total
 
 
 def build_callback(market, top_up, *, is_paid):
@@ -29,14 +31,14 @@ async def test_failed_payment_credits_nothing(market, partner, top_up):
     await market.send_payment_callback(top_up, is_paid=False)
 
     assert (await get_top_up(partner, top_up))["status"] == "failed"
-    assert await get_total(market, partner) == 0
+    assert await get_wallet_total(market, partner) == 0
 
 
 async def test_duplicate_callback_credits_wallet_once(market, partner, top_up):
     responses = await asyncio.gather(*(market.send_payment_callback(top_up) for _ in range(5)))
 
     assert [response.status_code for response in responses] == [204] * 5
-    assert await get_total(market, partner) == 10_000
+    assert await get_wallet_total(market, partner) == 10_000
 
 
 async def test_concurrent_callbacks_of_different_top_ups_all_credit(market, partner):
@@ -44,7 +46,7 @@ async def test_concurrent_callbacks_of_different_top_ups_all_credit(market, part
 
     await asyncio.gather(*map(market.send_payment_callback, top_ups))
 
-    assert await get_total(market, partner) == 5_000
+    assert await get_wallet_total(market, partner) == 5_000
 
 
 async def test_success_after_failure_is_credited(market, partner, top_up):
@@ -52,7 +54,7 @@ async def test_success_after_failure_is_credited(market, partner, top_up):
 
     await market.send_payment_callback(top_up)
 
-    assert await get_total(market, partner) == 10_000
+    assert await get_wallet_total(market, partner) == 10_000
     assert (await get_top_up(partner, top_up))["failureReason"] is None
 
 
@@ -72,7 +74,7 @@ async def test_forged_callback_credits_nothing(market, partner, top_up, headers)
     response = await partner.post("/payments/callback", content=body, headers=headers)
 
     assert get_error(response) == (401, "unauthenticated")
-    assert await get_total(market, partner) == 0
+    assert await get_wallet_total(market, partner) == 0
 
 
 async def test_signature_of_a_failure_does_not_confirm_a_payment(market, partner, top_up):
@@ -84,7 +86,7 @@ async def test_signature_of_a_failure_does_not_confirm_a_payment(market, partner
     )
 
     assert get_error(response) == (401, "unauthenticated")
-    assert await get_total(market, partner) == 0
+    assert await get_wallet_total(market, partner) == 0
 
 
 @pytest.mark.parametrize("amount", [9_999, 10_001, -10_000])
@@ -92,7 +94,7 @@ async def test_wrong_amount_credits_nothing(market, partner, top_up, amount):
     response = await market.send_payment_callback(top_up | {"amount": amount})
 
     assert get_error(response) == (409, "amount_mismatch")
-    assert await get_total(market, partner) == 0
+    assert await get_wallet_total(market, partner) == 0
 
 
 async def test_callback_of_unknown_top_up_is_not_found(market):
@@ -106,7 +108,7 @@ async def test_payment_is_credited_after_suspension(market, partner, top_up):
 
     await market.send_payment_callback(top_up)
 
-    assert await get_total(market, partner) == 10_000
+    assert await get_wallet_total(market, partner) == 10_000
 
 
 @pytest.mark.parametrize(
@@ -124,5 +126,7 @@ async def test_repeated_result_notifies_once(
     await market.send_payment_callback(top_up, is_paid=is_paid)
     await market.run_jobs()
 
-    assert [item["title"] for item in await list_notifications(partner, kind)] == [expected_title]
+    assert [item["title"] for item in await list_notifications(partner, kind=kind)] == [
+        expected_title
+    ]
     assert market.mail_sender.list_subjects(partner.email).count(expected_title) == 1

@@ -3,7 +3,7 @@ import asyncio
 import pytest
 
 from tests.support.client import get_error
-from tests.support.money import start_top_up
+from tests.support.top_ups import start_top_up
 
 KEYED_REQUEST = {"amount": 10_000, "idempotencyKey": "first-attempt"}
 
@@ -46,9 +46,8 @@ async def test_pending_partner_gets_no_checkout(market):
     assert await count_top_ups(market) == 0
 
 
-async def test_rejected_partner_gets_no_checkout(market, operator):
-    partner = await market.register_partner()
-    await operator.post_json(f"/partners/{partner.id}/reject", {"reason": "No licence"})
+async def test_rejected_partner_gets_no_checkout(market):
+    partner = await market.create_rejected_partner()
 
     response = await partner.post("/top-ups", json={"amount": 10_000})
 

@@ -3,10 +3,8 @@ from sqlalchemy import text
 
 from dev.processes import wait_until
 from motoboli.realtime import router
-
-UNAUTHENTICATED = 4401
-LIST_PROCESSES = "SELECT pid FROM pg_stat_activity WHERE datname = current_database()"
-LIST_BLOCKED_PROCESSES = f"{LIST_PROCESSES} AND wait_event_type = 'Lock'"
+from tests.support.row_locks import list_blocked_process_ids
+from tests.support.sockets import UNAUTHENTICATED_CLOSE_CODE
 
 
 @pytest.mark.parametrize("first_frame", ["", "not a token", "टोकन", b"binary"])
@@ -15,7 +13,7 @@ async def test_invalid_token_closes_the_socket(open_socket, first_frame):
 
     await socket.send(first_frame)
 
-    assert await socket.wait_for_close_code() == UNAUTHENTICATED
+    assert await socket.wait_for_close_code() == UNAUTHENTICATED_CLOSE_CODE
 
 
 async def test_socket_without_a_token_is_closed_after_the_timeout(open_socket, monkeypatch):
@@ -23,7 +21,7 @@ async def test_socket_without_a_token_is_closed_after_the_timeout(open_socket, m
 
     socket = await open_socket()
 
-    assert await socket.wait_for_close_code() == UNAUTHENTICATED
+    assert await socket.wait_for_close_code() == UNAUTHENTICATED_CLOSE_CODE
 
 
 async def test_pending_partner_cannot_subscribe(market, open_socket):
@@ -32,7 +30,7 @@ async def test_pending_partner_cannot_subscribe(market, open_socket):
 
     await socket.send(pending_partner.token)
 
-    assert await socket.wait_for_close_code() == UNAUTHENTICATED
+    assert await socket.wait_for_close_code() == UNAUTHENTICATED_CLOSE_CODE
 
 
 async def test_suspension_closes_the_socket(market, subscribe_client, partner):
@@ -40,7 +38,7 @@ async def test_suspension_closes_the_socket(market, subscribe_client, partner):
 
     await market.suspend_partner(partner)
 
-    assert await socket.wait_for_close_code() == UNAUTHENTICATED
+    assert await socket.wait_for_close_code() == UNAUTHENTICATED_CLOSE_CODE
 
 
 async def test_sign_out_closes_only_the_socket_of_that_session(market, subscribe_client, partner):
@@ -50,7 +48,7 @@ async def test_sign_out_closes_only_the_socket_of_that_session(market, subscribe
     await partner.post_json("/auth/sign-out")
     await market.create_auction()
 
-    assert await socket.wait_for_close_code() == UNAUTHENTICATED
+    assert await socket.wait_for_close_code() == UNAUTHENTICATED_CLOSE_CODE
     assert (await other_socket.receive_event())["change"] == "opened"
 
 
@@ -61,7 +59,7 @@ async def test_expired_session_is_closed_at_its_next_event(market, subscribe_cli
 
     await market.create_auction()
 
-    assert await socket.wait_for_close_code() == UNAUTHENTICATED
+    assert await socket.wait_for_close_code() == UNAUTHENTICATED_CLOSE_CODE
 
 
 async def test_disconnect_during_authentication_keeps_the_pooled_connection(
@@ -71,9 +69,9 @@ async def test_disconnect_during_authentication_keeps_the_pooled_connection(
         await session.execute(text("LOCK TABLE auth_sessions"))
         socket = await open_socket()
         await socket.send(partner.token)
-        [blocked_process] = await wait_until(lambda: market.execute_sql(LIST_BLOCKED_PROCESSES))
+        [process_id] = await wait_until(lambda: list_blocked_process_ids(market))
 
         await socket.close()
     await subscribe_client(partner)
 
-    assert blocked_process in await market.execute_sql(LIST_PROCESSES)
+    assert (process_id,) in await market.execute_sql("SELECT pid FROM pg_stat_activity")

@@ -5,6 +5,7 @@ import pytest
 
 from motoboli.realtime import listener
 from motoboli.realtime.hub import MAXIMUM_QUEUE_LENGTH, Command, EventHub
+from tests.support.sockets import UNAUTHENTICATED_CLOSE_CODE
 
 TERMINATE_LISTENER = """
     SELECT pg_terminate_backend(pid) FROM pg_stat_activity
@@ -46,7 +47,7 @@ async def test_suspension_missed_by_the_listener_closes_the_socket(
 
     await market.suspend_partner(partner)
 
-    assert await socket.wait_for_close_code() == 4401
+    assert await socket.wait_for_close_code() == UNAUTHENTICATED_CLOSE_CODE
 
 
 async def test_dropped_connection_does_not_affect_other_sockets(market, subscribe_client, partner):

@@ -29,8 +29,7 @@ async def test_each_change_of_an_auction_arrives_in_version_order(
     auction = await create_scheduled_auction(market)
     terms = build_auction_terms(get_time(auction, "startAt"), duration=timedelta(hours=2))
     await operator.put_json(f"/auctions/{auction['id']}", terms)
-    market.advance_clock(hours=1)
-    await market.run_jobs()
+    await market.run_jobs_after(hours=1)
     await first_bidder.place_bid(auction, 50_000)
     await market.close_auction(auction)
 

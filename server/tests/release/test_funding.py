@@ -1,5 +1,6 @@
 from tests.support.invariants import assert_invariants
-from tests.support.money import UTR, send_transfer_confirmation, start_top_up
+from tests.support.payloads import UTR
+from tests.support.top_ups import send_transfer_confirmation, start_top_up
 
 
 async def test_bank_transfer_funds_a_wallet_on_the_release_server(release_server):

@@ -6,6 +6,7 @@ from websockets.exceptions import InvalidStatus
 
 from tests.support.client import get_error
 from tests.support.payloads import build_withdrawal
+from tests.support.top_ups import start_top_up
 
 
 @pytest.fixture(scope="module")
@@ -23,7 +24,7 @@ def plain_http_client(release_server):
     return release_server.create_client(headers={})
 
 
-async def test_plain_http_is_refused(plain_http_client):
+async def test_plain_http_is_rejected(plain_http_client):
     response = await plain_http_client.post("/auth/code", json={"email": "asha@example.com"})
 
     assert get_error(response) == (403, "forbidden")
@@ -36,7 +37,7 @@ async def test_health_route_answers_over_plain_http(plain_http_client, path):
     assert response.status_code == 200
 
 
-async def test_plain_websocket_is_refused(release_server):
+async def test_plain_websocket_is_rejected(release_server):
     with pytest.raises(InvalidStatus, match="403"):
         await release_server.connect_socket(headers={})
 
@@ -93,7 +94,7 @@ async def test_log_has_no_code_token_address_or_bank_detail(release_server, smtp
     withdrawal = build_withdrawal()
 
     await partner.post_json("/withdrawals", withdrawal)
-    top_up = await partner.post_json("/top-ups", {"amount": 5_000})
+    top_up = await start_top_up(partner, 5_000)
     checkout_path = top_up["checkoutUrl"].removeprefix("https://api.example.com")
     await partner.post(checkout_path, data={"utr": "412345678901"})
     await partner.post_json("/auth/code", {"email": partner.email})

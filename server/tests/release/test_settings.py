@@ -39,7 +39,7 @@ async def test_server_exits_and_names_each_missing_variable():
         ("BANK_ACCOUNT_NUMBER", "12345"),
     ],
 )
-def test_invalid_setting_is_refused_without_printing_its_value(
+def test_invalid_setting_is_rejected_without_printing_its_value(
     smtp_server, tmp_path, monkeypatch, variable, invalid_value
 ):
     environment = build_release_environment("postgresql:///unused", tmp_path, smtp_server)

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.money import win_auction
+from tests.support.sales import win_auction
 
 
 @pytest.fixture

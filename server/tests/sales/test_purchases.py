@@ -1,5 +1,6 @@
 from tests.support.client import get_error
-from tests.support.money import get_total, set_sale_statuses, win_auction
+from tests.support.sales import set_sale_statuses, win_auction
+from tests.support.wallets import get_wallet_total
 
 
 async def get_sale(partner, auction):
@@ -18,7 +19,7 @@ async def test_deposit_above_the_price_is_refunded_at_once(market, winner):
 
     sale = await get_sale(winner, auction)
     assert (sale["deposit"], sale["balance"]) == (1_200, 0)
-    assert await get_total(market, winner) == 8_800
+    assert await get_wallet_total(market, winner) == 8_800
 
 
 async def test_sale_has_the_support_phone(market, winner, won_auction):

@@ -1,15 +1,11 @@
 import pytest
 
+from tests.support.audit import list_audit_actions
 from tests.support.client import get_error, read_json
-from tests.support.money import (
-    get_total,
-    list_audit_actions,
-    list_notifications,
-    race_for_wallet,
-    send_sale_status,
-    set_sale_statuses,
-    win_auction,
-)
+from tests.support.notifications import list_notifications
+from tests.support.row_locks import race_for_wallet
+from tests.support.sales import send_sale_status, set_sale_statuses, win_auction
+from tests.support.wallets import get_wallet_total
 
 ALL_STATUSES = ["payment_due", "paid", "collected", "forfeited", "refunded"]
 
@@ -32,7 +28,7 @@ async def test_only_a_refund_returns_the_deposit(
     sale = read_json(await send_sale_status(operator, won_auction, status))
 
     assert sale["status"] == status
-    assert await get_total(market, winner) == expected_total
+    assert await get_wallet_total(market, winner) == expected_total
 
 
 @pytest.mark.parametrize(
@@ -62,7 +58,7 @@ async def test_refund_excludes_the_excess_refunded_at_the_close(market, operator
 
     await set_sale_statuses(operator, auction, "refunded")
 
-    assert await get_total(market, winner) == 10_000
+    assert await get_wallet_total(market, winner) == 10_000
 
 
 async def test_two_operators_refund_once(market, operator, winner, won_auction):
@@ -76,10 +72,10 @@ async def test_two_operators_refund_once(market, operator, winner, won_auction):
     )
 
     assert get_error(response) == (409, "conflict")
-    assert await get_total(market, winner) == 10_000
+    assert await get_wallet_total(market, winner) == 10_000
 
 
-async def test_refund_from_a_stale_screen_is_a_conflict(operator, won_auction):
+async def test_refund_with_a_stale_previous_status_is_a_conflict(operator, won_auction):
     await set_sale_statuses(operator, won_auction, "paid")
 
     response = await send_sale_status(
@@ -108,7 +104,7 @@ async def test_transition_notifies_the_winner(
 ):
     await set_sale_statuses(operator, won_auction, status)
 
-    [notification] = await list_notifications(winner, "sale_updated")
+    [notification] = await list_notifications(winner, kind="sale_updated")
     assert notification["message"].endswith(expected_ending)
 
 
@@ -120,11 +116,13 @@ async def test_refund_after_payment_mentions_the_amount_paid_offline(
 
     await set_sale_statuses(operator, won_auction, "refunded")
 
-    notification, _ = await list_notifications(winner, "sale_updated")
+    notification, _ = await list_notifications(winner, kind="sale_updated")
     assert notification["message"].endswith("Our team will return the other ₹45,000 separately.")
 
 
-async def test_transition_is_audited(market, operator, won_auction):
-    await set_sale_statuses(operator, won_auction, "forfeited")
+@pytest.mark.parametrize("statuses", [["paid", "collected"], ["forfeited"], ["refunded"]])
+async def test_each_transition_is_audited(market, operator, won_auction, statuses):
+    await set_sale_statuses(operator, won_auction, *statuses)
 
-    assert "mark_sale_forfeited" in await list_audit_actions(market, won_auction["id"])
+    expected_actions = ["create_auction", *sorted(f"mark_sale_{status}" for status in statuses)]
+    assert await list_audit_actions(market, won_auction["id"]) == expected_actions

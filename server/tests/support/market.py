@@ -15,12 +15,10 @@ from motoboli.context import Adapters
 from motoboli.core.models import Base
 from motoboli.core.signing import Signer
 from motoboli.media.storage import DirectoryMediaStorage
-from motoboli.partners.models import PartnerRole
-from motoboli.partners.schemas import RegistrationRequest
-from motoboli.partners.service import create_account
 from motoboli.payments.gateway import PaymentResult
 from tests.support.client import ApiClient, read_json
 from tests.support.mail import RecordingMailSender
+from tests.support.operators import create_operator_account
 from tests.support.payloads import build_auction_terms, build_registration, build_vehicle
 
 BASE_URL = "https://testserver"
@@ -60,6 +58,10 @@ class Market:
     async def run_jobs(self):
         await self.app.state.scheduler.run_all_jobs()
 
+    async def run_jobs_after(self, **duration):
+        self.advance_clock(**duration)
+        await self.run_jobs()
+
     async def close_auction(self, auction):
         current_auction = await self.operator.get_auction(auction)
         self.clock.time = max(self.clock.time, datetime.fromisoformat(current_auction["endAt"]))
@@ -83,10 +85,8 @@ class Market:
         return client
 
     async def create_operator(self):
-        request = RegistrationRequest.model_validate(build_registration())
-        async with self.context.database.begin_transaction() as session:
-            await create_account(session, request, PartnerRole.OPERATOR, self.clock.now())
-        return await self.sign_in(request.email)
+        email = await create_operator_account(self.context.database, self.clock.now())
+        return await self.sign_in(email)
 
     async def register_partner(self, **fields):
         """Return a pending partner whose address is unconfirmed."""
@@ -94,11 +94,21 @@ class Market:
         client.use_session(await client.post_json("/partners", build_registration(**fields)))
         return client
 
+    async def create_rejected_partner(self):
+        partner = await self.register_partner()
+        await self.operator.post_json(f"/partners/{partner.id}/reject", {"reason": "No licence"})
+        return partner
+
+    async def create_unconfirmed_partner(self, **fields):
+        """Return a verified partner whose address is unconfirmed."""
+        partner = await self.register_partner(**fields)
+        await self.operator.post_json(f"/partners/{partner.id}/verify")
+        return partner
+
     async def create_partner(self, balance=0, **fields):
         """Return a verified partner whose address is confirmed."""
-        registered_partner = await self.register_partner(**fields)
-        await self.operator.post_json(f"/partners/{registered_partner.id}/verify")
-        partner = await self.sign_in(registered_partner.email)
+        unconfirmed_partner = await self.create_unconfirmed_partner(**fields)
+        partner = await self.sign_in(unconfirmed_partner.email)
         if balance:
             await self.fund_wallet(partner, balance)
         return partner

@@ -4,6 +4,8 @@ from datetime import timedelta
 from itertools import count
 
 PARTNER_NUMBERS = count(1)
+UTR = "402918736455"
+OTHER_UTR = "DEMOR52027031000000017"
 
 
 def build_registration(**overrides):

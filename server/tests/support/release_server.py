@@ -10,10 +10,8 @@ from dev.processes import TIMEOUT_SECONDS, find_free_port, run_server_module
 from dev.release_environment import PROXY_HEADERS, build_release_environment
 from motoboli.core.clock import SystemClock
 from motoboli.core.database import Database
-from motoboli.partners.models import PartnerRole
-from motoboli.partners.schemas import RegistrationRequest
-from motoboli.partners.service import create_account
 from tests.support.client import ApiClient
+from tests.support.operators import create_operator_account
 from tests.support.payloads import build_auction_terms, build_registration, build_vehicle
 
 UTR_NUMBERS = count(700_000_000_001)
@@ -58,11 +56,9 @@ class ReleaseServer:
         return connect(url, additional_headers=headers, proxy=None)
 
     async def create_operator(self):
-        request = RegistrationRequest.model_validate(build_registration())
-        async with self.database.begin_transaction() as session:
-            await create_account(session, request, PartnerRole.OPERATOR, SystemClock().now())
-        await self.create_client().post_json("/auth/code", {"email": request.email})
-        return await self._enter_mailed_code(request.email)
+        email = await create_operator_account(self.database, SystemClock().now())
+        await self.create_client().post_json("/auth/code", {"email": email})
+        return await self._enter_mailed_code(email)
 
     async def create_partner(self, operator, balance=0):
         """Return a verified partner with a confirmed address, funded by bank transfer."""

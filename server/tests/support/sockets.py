@@ -7,6 +7,7 @@ import uvicorn
 from websockets.asyncio.client import ClientConnection
 
 RECEIVE_TIMEOUT_SECONDS = 30
+UNAUTHENTICATED_CLOSE_CODE = 4401
 
 
 class EventSocket(ClientConnection):

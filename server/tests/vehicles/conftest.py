@@ -4,11 +4,6 @@ from tests.support.payloads import build_vehicle
 
 
 @pytest.fixture
-async def vehicle(market):
-    return await market.create_vehicle()
-
-
-@pytest.fixture
 def send_update(operator, vehicle):
     async def send_vehicle_update(**fields):
         return await operator.put(f"/vehicles/{vehicle['id']}", json=build_vehicle(**fields))

@@ -20,7 +20,7 @@ async def test_unlisted_vehicle_is_deleted_with_its_files_after_7_days(market, v
     assert list_stored_files(market) == []
 
 
-async def test_younger_vehicle_is_kept(market, vehicle, operator):
+async def test_unlisted_vehicle_is_kept_for_7_days(market, vehicle, operator):
     market.advance_clock(days=7, seconds=-1)
 
     await market.run_jobs()

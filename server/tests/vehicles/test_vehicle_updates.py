@@ -1,6 +1,7 @@
 from uuid import uuid4
 
 from tests.support.auctions import create_scheduled_auction, list_ids
+from tests.support.audit import list_audit_actions
 from tests.support.client import get_error
 from tests.support.payloads import build_vehicle
 from tests.support.row_locks import hold_row_lock
@@ -93,3 +94,9 @@ async def test_unknown_vehicle_is_not_found(operator):
     response = await operator.put(f"/vehicles/{uuid4()}", json=build_vehicle())
 
     assert get_error(response) == (404, "not_found")
+
+
+async def test_creation_and_update_are_audited(market, vehicle, send_update):
+    await send_update(kilometres=20_000)
+
+    assert await list_audit_actions(market, vehicle["id"]) == ["create_vehicle", "update_vehicle"]

@@ -57,7 +57,7 @@ async def test_correction_of_a_changed_address_is_a_conflict(market, operator, p
     assert get_error(response) == (409, "conflict")
 
 
-async def test_address_of_another_account_is_refused(operator, partner):
+async def test_address_of_another_account_is_rejected(operator, partner):
     response = await correct_email(operator, partner, operator.email)
 
     assert get_error(response) == (409, "email_taken")

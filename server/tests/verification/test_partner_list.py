@@ -1,8 +1,10 @@
 import pytest
 
+from tests.support.auctions import list_ids
+
 
 async def list_partner_ids(operator, **parameters):
-    return [item["id"] for item in await operator.list_items("/partners", **parameters)]
+    return list_ids(await operator.list_items("/partners", **parameters))
 
 
 @pytest.mark.usefixtures("partner")
@@ -78,6 +80,6 @@ async def test_next_page_skips_nobody_after_a_decision_on_the_first(market, oper
 
     last_page = await operator.get_json("/partners", limit=2, cursor=first_page["nextCursor"])
 
-    listed_ids = [item["id"] for item in first_page["items"] + last_page["items"]]
+    listed_ids = list_ids(first_page["items"] + last_page["items"])
     assert sorted(listed_ids) == sorted(partner_ids)
     assert last_page["nextCursor"] is None

@@ -5,12 +5,9 @@ from datetime import datetime
 import pytest
 
 from tests.support.client import get_error
-from tests.support.money import (
-    request_withdrawal,
-    send_withdrawal_decline,
-    set_sale_statuses,
-    start_top_up,
-)
+from tests.support.sales import set_sale_statuses
+from tests.support.top_ups import start_top_up
+from tests.support.withdrawals import request_withdrawal, send_withdrawal_decline
 
 APRIL_START = datetime.fromisoformat("2027-04-01T00:00:00+05:30")
 
@@ -50,7 +47,7 @@ async def test_running_total_follows_every_type_of_transaction(
     ]
 
 
-async def test_unpaid_top_ups_are_left_out(market, partner):
+async def test_unpaid_top_ups_are_omitted(market, partner):
     await start_top_up(partner)
     await market.send_payment_callback(await start_top_up(partner), is_paid=False)
 
@@ -146,9 +143,8 @@ async def test_future_or_malformed_month_is_an_error(partner, month):
     assert get_error(response) == (422, "validation_failed")
 
 
-async def test_statement_needs_a_confirmed_address(market, operator):
-    partner = await market.register_partner()
-    await operator.post_json(f"/partners/{partner.id}/verify")
+async def test_statement_needs_a_confirmed_address(market):
+    partner = await market.create_unconfirmed_partner()
 
     response = await partner.post("/wallet/statements", json={"month": "2027-03"})
 

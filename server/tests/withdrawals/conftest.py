@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.money import request_withdrawal
+from tests.support.withdrawals import request_withdrawal
 
 
 @pytest.fixture

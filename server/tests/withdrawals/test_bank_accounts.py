@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.money import (
+from tests.support.withdrawals import (
     request_withdrawal,
     send_withdrawal_completion,
     send_withdrawal_decline,

@@ -2,13 +2,13 @@ from uuid import uuid4
 
 import pytest
 
+from tests.support.audit import list_audit_actions
 from tests.support.client import get_error
-from tests.support.money import (
-    UTR,
-    get_total,
-    list_audit_actions,
-    list_notifications,
-    race_for_wallet,
+from tests.support.notifications import list_notifications
+from tests.support.payloads import UTR
+from tests.support.row_locks import race_for_wallet
+from tests.support.wallets import get_wallet_total
+from tests.support.withdrawals import (
     request_withdrawal,
     send_withdrawal_completion,
     send_withdrawal_decline,
@@ -36,7 +36,7 @@ async def test_completion_records_the_utr_without_a_second_debit(operator, partn
 async def test_completion_notifies_the_partner(operator, partner, withdrawal):
     await send_withdrawal_completion(operator, withdrawal)
 
-    [notification] = await list_notifications(partner, "withdrawal_completed")
+    [notification] = await list_notifications(partner, kind="withdrawal_completed")
     assert notification["title"] == "₹10,000 sent to your bank"
     assert notification["message"] == f"Paid to the account ending in 9012, UTR {UTR}."
 
@@ -61,7 +61,7 @@ async def test_decline_returns_the_amount(operator, partner, withdrawal):
 async def test_decline_tells_the_partner_the_reason(operator, partner, withdrawal):
     await send_withdrawal_decline(operator, withdrawal, "Wrong IFSC")
 
-    [notification] = await list_notifications(partner, "withdrawal_declined")
+    [notification] = await list_notifications(partner, kind="withdrawal_declined")
     assert notification["message"] == "The amount is back in your wallet. Reason: Wrong IFSC"
 
 
@@ -83,7 +83,7 @@ async def test_second_of_two_decisions_is_a_conflict(
     )
 
     assert get_error(response) == (409, "conflict")
-    assert await get_total(market, partner) == expected_total
+    assert await get_wallet_total(market, partner) == expected_total
 
 
 @pytest.mark.parametrize(

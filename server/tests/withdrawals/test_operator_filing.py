@@ -1,5 +1,8 @@
+from tests.support.audit import list_audit_actions
 from tests.support.client import get_error, read_json
-from tests.support.money import get_total, list_audit_actions, race_for_wallet, send_full_withdrawal
+from tests.support.row_locks import race_for_wallet
+from tests.support.wallets import get_wallet_total
+from tests.support.withdrawals import send_full_withdrawal
 
 
 async def test_operator_withdraws_a_suspended_partners_available_balance(
@@ -11,7 +14,7 @@ async def test_operator_withdraws_a_suspended_partners_available_balance(
     withdrawal = read_json(await send_full_withdrawal(operator, partner))
 
     assert withdrawal["amount"] == 25_000
-    assert await get_total(market, partner) == 5_000
+    assert await get_wallet_total(market, partner) == 5_000
 
 
 async def test_operator_cannot_withdraw_for_a_verified_partner(operator, partner):

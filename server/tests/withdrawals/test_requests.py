@@ -3,13 +3,9 @@ import asyncio
 import pytest
 
 from tests.support.client import get_error
-from tests.support.money import (
-    get_total,
-    race_for_wallet,
-    request_withdrawal,
-    send_withdrawal,
-    send_withdrawal_decline,
-)
+from tests.support.row_locks import race_for_wallet
+from tests.support.wallets import get_wallet_total
+from tests.support.withdrawals import request_withdrawal, send_withdrawal, send_withdrawal_decline
 
 
 async def test_request_leaves_the_balance_at_once(partner):
@@ -24,7 +20,7 @@ async def test_request_leaves_the_balance_at_once(partner):
 async def test_whole_balance_can_be_withdrawn(market, partner):
     await request_withdrawal(partner, amount=30_000)
 
-    assert await get_total(market, partner) == 0
+    assert await get_wallet_total(market, partner) == 0
 
 
 async def test_held_deposit_cannot_be_withdrawn(partner, live_auction):
@@ -36,9 +32,8 @@ async def test_held_deposit_cannot_be_withdrawn(partner, live_auction):
     assert response.json()["details"]["fields"] == {"amount": "You can withdraw up to ₹25,000"}
 
 
-async def test_withdrawal_needs_a_confirmed_address(market, operator):
-    partner = await market.register_partner()
-    await operator.post_json(f"/partners/{partner.id}/verify")
+async def test_withdrawal_needs_a_confirmed_address(market):
+    partner = await market.create_unconfirmed_partner()
     await market.fund_wallet(partner, 10_000)
 
     response = await send_withdrawal(partner)
@@ -78,7 +73,7 @@ async def test_concurrent_requests_with_one_key_debit_once(market, partner):
     withdrawals = await asyncio.gather(*requests)
 
     assert withdrawals == [withdrawals[0]] * 5
-    assert await get_total(market, partner) == 20_000
+    assert await get_wallet_total(market, partner) == 20_000
 
 
 async def test_repeated_key_does_not_refile_a_declined_withdrawal(market, operator, partner):
@@ -88,7 +83,7 @@ async def test_repeated_key_does_not_refile_a_declined_withdrawal(market, operat
     repeated_withdrawal = await request_withdrawal(partner, idempotencyKey="first-attempt")
 
     assert repeated_withdrawal == withdrawal | {"status": "failed"}
-    assert await get_total(market, partner) == 30_000
+    assert await get_wallet_total(market, partner) == 30_000
 
 
 @pytest.mark.parametrize("change", [{"amount": 5_000}, {"accountNumber": "999999999999"}])
@@ -109,7 +104,7 @@ async def test_two_withdrawals_cannot_share_one_balance(market, partner):
     )
 
     assert get_error(response) == (409, "insufficient_balance")
-    assert await get_total(market, partner) == 10_000
+    assert await get_wallet_total(market, partner) == 10_000
 
 
 async def test_bid_racing_an_earlier_withdrawal_holds_nothing(market, partner, live_auction):
