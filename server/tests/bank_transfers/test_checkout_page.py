@@ -130,6 +130,15 @@ async def test_transfer_can_be_reported_after_the_top_up_expired(market, partner
     assert (await get_top_up(partner, top_up))["isAwaitingOperator"]
 
 
+async def test_new_report_clears_the_decline_reason(market, operator, partner, reported_top_up):
+    await send_transfer_decline(operator, reported_top_up)
+
+    await send_utr(market, reported_top_up, OTHER_UTR)
+
+    top_up = await get_top_up(partner, reported_top_up)
+    assert (top_up["status"], top_up["failureReason"]) == ("pending", None)
+
+
 async def test_report_after_the_credit_changes_nothing(market, operator, partner, top_up):
     await send_transfer_confirmation(operator, top_up)
     expected_wallet = await partner.get_wallet()

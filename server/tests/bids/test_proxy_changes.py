@@ -108,3 +108,12 @@ async def test_maximum_cannot_change_at_the_end_time(market, proxy_auction, firs
     response = await first_bidder.send_proxy_bid(proxy_auction, 70_000)
 
     assert get_error(response) == (409, "closed")
+
+
+async def test_proxy_bid_cannot_stop_after_the_close(market, proxy_auction, first_bidder):
+    await market.close_auction(proxy_auction)
+
+    response = await first_bidder.delete(f"/auctions/{proxy_auction['id']}/proxy-bid")
+
+    assert get_error(response) == (409, "closed")
+    assert (await first_bidder.get_wallet())["held"] == 0

@@ -61,7 +61,9 @@ async def test_terms_at_their_limits_are_accepted(send_listing):
         ({"startAt": "2027-03-10T07:00:00"}, "startAt"),
         ({"startAt": "0001-01-01T00:00:00+14:00"}, "startAt"),
         ({"duration": timedelta(minutes=15)}, "endAt"),
+        ({"start_delay": timedelta(minutes=-5), "duration": timedelta(minutes=20)}, "endAt"),
         ({"duration": timedelta(hours=-1)}, "endAt"),
+        ({"duration": timedelta(days=365)}, "endAt"),
         ({"endAt": "9999-12-31T23:59:59-14:00"}, "endAt"),
     ],
 )
