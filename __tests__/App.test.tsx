@@ -4,6 +4,7 @@ import { TOAST_DURATION_MS } from '../src/components/common/ToastHost';
 import { OFFLINE_PROBE_INTERVAL_MS } from '../src/config/network';
 import { selectServerOffsetMs } from '../src/store/network/serverClockSlice';
 import { setAppState } from './support/appState';
+import { disconnectNetwork } from './support/connectivity';
 import { buildNotification } from './support/factories/notifications';
 import { buildPartner } from './support/factories/partners';
 import { FakeApi } from './support/FakeApi';
@@ -16,9 +17,7 @@ const POLLED_ROUTE = 'GET /bids/mine/counts';
 
 async function renderOfflineApp() {
   const context = await renderApp();
-  context.fakeApi.isReachable = false;
-  act(() => context.device.connectivity.setConnected(false));
-  await flushUpdates();
+  await disconnectNetwork(context);
   return context;
 }
 

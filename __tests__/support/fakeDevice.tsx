@@ -20,7 +20,13 @@ interface FakeConnectivity extends Connectivity {
   setConnected(isConnected: boolean): void;
 }
 
+interface FakeKeyValueStorage extends KeyValueStorage {
+  /** Returns the values of all keys, concatenated. */
+  getStoredText(): string;
+}
+
 export interface FakeDevice extends DeviceAdapters {
+  keyValueStorage: FakeKeyValueStorage;
   connectivity: FakeConnectivity;
   linking: jest.Mocked<ExternalLinking>;
   mediaPicker: jest.Mocked<MediaPicker>;
@@ -111,9 +117,10 @@ function createFakeTokenStorage(initialToken: string | null): TokenStorage {
   };
 }
 
-function createFakeKeyValueStorage(): KeyValueStorage {
+function createFakeKeyValueStorage(): FakeKeyValueStorage {
   const items = new Map<string, string>();
   return {
+    getStoredText: () => [...items.values()].join(),
     getItem: key => Promise.resolve(items.get(key) ?? null),
     setItem(key, value) {
       items.set(key, value);

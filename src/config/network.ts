@@ -8,3 +8,6 @@ export const OFFLINE_PROBE_INTERVAL_MS = 5_000;
 export const HEARTBEAT_TIMEOUT_MS = 35_000;
 export const INITIAL_RECONNECT_DELAY_MS = 1_000;
 export const MAXIMUM_RECONNECT_DELAY_MS = 30_000;
+
+/** Socket events within this period share one refetch. */
+export const EVENT_REFETCH_DELAY_MS = 2_000;

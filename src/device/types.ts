@@ -54,7 +54,7 @@ export interface LocalMedia {
 
 export interface MediaPickerOptions {
   kind: MediaKind;
-  /** At least 1. */
+  /** At least 1. The picker of older Android versions can return more items. */
   selectionLimit: number;
 }
 

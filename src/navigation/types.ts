@@ -5,9 +5,13 @@ import type {
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { BidMode } from '../components/bids/bidOffer';
+
+export type AuctionSegment = 'live' | 'scheduled';
+
 export type TabParamList = {
   Operator: undefined;
-  Auctions: undefined;
+  Auctions: { segment: AuctionSegment } | undefined;
   MyBids: undefined;
   Wallet: undefined;
   Profile: undefined;
@@ -28,7 +32,7 @@ export type RootStackParamList = {
 
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   /** bidMode opens the Place Bid sheet in that mode. */
-  AuctionDetail: { auctionId: string; bidMode?: 'single' | 'proxy' };
+  AuctionDetail: { auctionId: string; bidMode?: BidMode };
   MediaViewer: { auctionId: string; mediaId: string };
   InspectionReport: { auctionId: string };
   BidHistory: { auctionId: string };

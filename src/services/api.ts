@@ -23,8 +23,8 @@ export const api = pagedApi.enhanceEndpoints({
     cancelDeletion: { invalidatesTags: ['Account'] },
 
     auctions: {
-      providesTags: (data, _error, { watched }) => [
-        'AuctionList',
+      providesTags: (data, _error, { status, watched }) => [
+        { type: 'AuctionList', id: status },
         watched ? 'Watchlist' : null,
         ...getPagedAuctionTags(data),
       ],

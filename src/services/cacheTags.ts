@@ -1,7 +1,11 @@
-/** Auction, BidHistory and Vehicle tags carry an id. */
+/**
+ * Auction marks every query that holds an auction, and AuctionDetail only its own query.
+ * Those two, BidHistory and Vehicle carry an id. The id of AuctionList is a status.
+ */
 export const TAG_TYPES = [
   'Account',
   'Auction',
+  'AuctionDetail',
   'AuctionList',
   'BidHistory',
   'Listings',
@@ -24,7 +28,10 @@ export function getAuctionTags(
   _error: unknown,
   arg: { auctionId: string },
 ): Tag[] {
-  return [{ type: 'Auction', id: arg.auctionId }];
+  return [
+    { type: 'Auction', id: arg.auctionId },
+    { type: 'AuctionDetail', id: arg.auctionId },
+  ];
 }
 
 export function getPagedAuctionTags(data?: {

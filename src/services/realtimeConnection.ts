@@ -3,6 +3,7 @@ import {
   INITIAL_RECONNECT_DELAY_MS,
   MAXIMUM_RECONNECT_DELAY_MS,
 } from '../config/network';
+import { applyJitter } from '../utils/jitter';
 import type { RealtimeEvent } from './generatedApi';
 
 export type RealtimeSocket = Pick<
@@ -23,13 +24,13 @@ interface RealtimeOptions {
 
 const UNAUTHORIZED_CLOSE_CODE = 4401;
 
-/** Exponential backoff. The jitter spreads the clients out after a server restart. */
+/** Exponential backoff with jitter. */
 export function calculateReconnectDelayMs(failureCount: number): number {
   const delayMs = Math.min(
     INITIAL_RECONNECT_DELAY_MS * 2 ** (failureCount - 1),
     MAXIMUM_RECONNECT_DELAY_MS,
   );
-  return delayMs * (0.5 + Math.random() / 2);
+  return applyJitter(delayMs);
 }
 
 /** Keeps one socket open until the returned function is called. */

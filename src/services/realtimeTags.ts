@@ -1,25 +1,38 @@
 import type { Tag } from './cacheTags';
 import type { AuctionEvent, NotificationItem } from './generatedApi';
 
-/** Returns the tags of the data that event changes but does not contain. */
-export function getAuctionEventTags({
+/** Returns the tags of an open auction's data that event changes but does not contain. */
+export function getImmediateEventTags({
   change,
-  auction: { id },
+  auction,
 }: AuctionEvent): Tag[] {
+  return change === 'bid' || change === 'opened'
+    ? []
+    : [{ type: 'AuctionDetail', id: auction.id }];
+}
+
+/** Returns the tags of the lists to which event can add a row. */
+export function getDeferredEventTags({ change, auction }: AuctionEvent): Tag[] {
   switch (change) {
     case 'bid':
-      return [{ type: 'BidHistory', id }];
+      return [];
     case 'scheduled':
     case 'edited':
     case 'opened':
-      return [{ type: 'Auction', id }, 'Listings', 'AuctionList'];
+      return [{ type: 'AuctionList', id: auction.status }, 'Listings'];
     case 'closed':
     case 'cancelled':
-      return [{ type: 'Auction', id }, 'Listings', 'OperatorRequests'];
+      return ['Listings', 'OperatorRequests'];
   }
 }
 
-export function getNotificationTags({ auctionId }: NotificationItem): Tag[] {
+export function getNotificationTags({
+  kind,
+  auctionId,
+}: NotificationItem): Tag[] {
+  if (kind === 'auction_opened' || kind === 'auction_closing') {
+    return ['Notifications'];
+  }
   const tags: Tag[] = ['Notifications', 'Wallet'];
   return auctionId === null
     ? tags

@@ -4,7 +4,7 @@ import {
   isAnyOf,
   type Store,
 } from '@reduxjs/toolkit';
-import { FLUSH, PERSIST, persistReducer, persistStore } from 'redux-persist';
+import { FLUSH, PERSIST, persistStore } from 'redux-persist';
 
 import { api } from '../services/api';
 import {
@@ -17,8 +17,7 @@ import { draftStepChanged, newDraftReset } from './listing/listingDraftsSlice';
 import { addUploadListeners } from './listing/uploadListeners';
 import { uploadQueued, uploadRemoved } from './listing/uploadsSlice';
 import { addRefreshListeners } from './network/refreshListeners';
-import { createPersistConfig } from './persistConfig';
-import { rootReducer } from './rootReducer';
+import { createRootReducer } from './rootReducer';
 import { partnerSignedIn } from './session/accountSlice';
 import { sessionEnded } from './session/authSlice';
 import { addSessionListeners } from './session/sessionListeners';
@@ -32,10 +31,9 @@ export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 export function createStore(options: ServiceOptions): AppStore {
   const { middleware: listenerMiddleware, startListening } =
     createListenerMiddleware<RootState, AppDispatch>();
-  const persistConfig = createPersistConfig(options.device.keyValueStorage);
 
   const store = configureStore({
-    reducer: persistReducer(persistConfig, rootReducer),
+    reducer: createRootReducer(options.device.keyValueStorage),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: { extraArgument: createServiceContext(options) },

@@ -1,35 +1,58 @@
 import type { PersistConfig } from 'redux-persist';
 
 import type { KeyValueStorage } from '../device/types';
-import { uploadsTransform } from './listing/uploadsSlice';
-import type { RootState } from './types';
+import type { OfflineCacheState } from './cache/offlineCacheSlice';
+import { listingDraftsSlice } from './listing/listingDraftsSlice';
+import { uploadsSlice, uploadsTransform } from './listing/uploadsSlice';
+import { accountSlice } from './session/accountSlice';
+import { confirmationCodeSlice } from './session/confirmationCodeSlice';
+import { appearanceSlice } from './ui/appearanceSlice';
+import { topUpSlice } from './ui/topUpSlice';
 
 /** Increase this when a persisted slice or a cached response changes shape. */
 const STORAGE_VERSION = 1;
-/** redux-persist serializes one changed slice per interval and writes after the last. */
-const SLICE_INTERVAL_MS = 250;
+
+/** The responses of one screen arrive within this period and share a write. */
+const OFFLINE_CACHE_THROTTLE_MS = 1_000;
 
 /** A slice that holds an account's data must reset itself on sessionEnded. */
-const PERSISTED_SLICES: (keyof RootState)[] = [
-  'account',
-  'appearance',
-  'confirmationCode',
-  'listingDrafts',
-  'offlineCache',
-  'uploads',
-  'topUp',
+const PERSISTED_SLICES = [
+  accountSlice,
+  appearanceSlice,
+  confirmationCodeSlice,
+  listingDraftsSlice,
+  topUpSlice,
+  uploadsSlice,
 ];
 
-export function createPersistConfig(
+export function createRootPersistConfig<State>(
   storage: KeyValueStorage,
-): PersistConfig<RootState> {
+): PersistConfig<State> {
   return {
-    key: 'root',
+    ...createBaseConfig<State>('root', storage),
+    whitelist: PERSISTED_SLICES.map(slice => slice.name),
+    transforms: [uploadsTransform],
+  };
+}
+
+/** redux-persist rewrites a whole key on any change, so the large cache has its own. */
+export function createOfflineCachePersistConfig(
+  storage: KeyValueStorage,
+): PersistConfig<OfflineCacheState> {
+  return {
+    ...createBaseConfig<OfflineCacheState>('offlineCache', storage),
+    throttle: OFFLINE_CACHE_THROTTLE_MS,
+  };
+}
+
+function createBaseConfig<State>(
+  key: string,
+  storage: KeyValueStorage,
+): PersistConfig<State> {
+  return {
+    key,
     storage,
     version: STORAGE_VERSION,
-    whitelist: PERSISTED_SLICES,
-    transforms: [uploadsTransform],
-    throttle: SLICE_INTERVAL_MS,
     // After the default timeout of 5 s, a slow read would discard the stored state.
     timeout: 0,
     migrate: async storedState =>

@@ -1,4 +1,5 @@
 import type {
+  StateFromReducersMapObject,
   ThunkAction,
   ThunkDispatch,
   TypedStartListening,
@@ -6,9 +7,9 @@ import type {
 } from '@reduxjs/toolkit';
 
 import type { ServiceContext } from '../services/serviceContext';
-import type { rootReducer } from './rootReducer';
+import type { sliceReducers } from './rootReducer';
 
-export type RootState = ReturnType<typeof rootReducer>;
+export type RootState = StateFromReducersMapObject<typeof sliceReducers>;
 
 export type AppDispatch = ThunkDispatch<
   RootState,

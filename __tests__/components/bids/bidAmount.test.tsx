@@ -1,13 +1,15 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import {
   AUCTION_ROUTE,
   BID_ROUTE,
   buildAuctionWithBid,
   buildLeadingAuction,
+  renderAuctionDetail,
   reviewAndConfirmBid,
   reviewBid,
 } from '../../support/auctionDetail';
+import { buildNotification } from '../../support/factories/notifications';
 import { renderBidSheet } from '../../support/renderBidSheet';
 import { advanceTime } from '../../support/timers';
 import { pressButton, pressRadio, typeText } from '../../support/userActions';
@@ -125,5 +127,38 @@ describe('confirm step', () => {
     await pressButton('Confirm ₹50,000');
 
     expect(fakeApi.getRequests(BID_ROUTE)).toHaveLength(1);
+  });
+});
+
+describe('an outbid while the sheet is open', () => {
+  const outbidAuction = buildAuctionWithBid(52_000, {
+    myBidStatus: 'outbid',
+    version: 3,
+  });
+
+  it('is shown in the sheet', async () => {
+    const fakeApi = await renderBidSheet(buildLeadingAuction(), 'proxy');
+    fakeApi.setResponse(AUCTION_ROUTE, outbidAuction);
+
+    await advanceTime(3_000);
+
+    expect(screen.getByText('You have been outbid')).toBeOnTheScreen();
+  });
+
+  it('is not shown when it preceded the opening', async () => {
+    await renderBidSheet(outbidAuction);
+
+    expect(screen.queryByText('You have been outbid')).not.toBeOnTheScreen();
+  });
+
+  it('is shown in the sheet for another auction too', async () => {
+    const { realtime } = await renderAuctionDetail();
+    const notification = buildNotification({ auctionId: 'auction-2' });
+    await pressButton('Bid ₹50,000');
+
+    await realtime.sendEvent({ type: 'notification', notification });
+
+    const sheet = within(screen.getByLabelText('Place a bid'));
+    expect(sheet.getByText(notification.message)).toBeOnTheScreen();
   });
 });

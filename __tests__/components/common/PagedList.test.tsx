@@ -94,3 +94,16 @@ it('marks two loaded pages as stale after a failed poll', async () => {
   expect(screen.getByText(/Could not refresh/)).toBeOnTheScreen();
   expect(screen.queryByText('Retry')).not.toBeOnTheScreen();
 });
+
+it('loads the next page when no loaded item remains', async () => {
+  const fakeApi = new FakeApi();
+  fakeApi.setResponse('GET /auctions', ({ params }) =>
+    params.cursor === 'next'
+      ? buildPage([secondAuction])
+      : buildPage([], 'next'),
+  );
+
+  await renderList(fakeApi);
+
+  expect(await screen.findByText('second')).toBeOnTheScreen();
+});

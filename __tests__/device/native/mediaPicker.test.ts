@@ -61,7 +61,7 @@ it("rounds a video's duration to the nearest second", async () => {
   expect(result).toMatchObject({ items: [{ kind: 'video', durationSec: 60 }] });
 });
 
-it('drops items beyond selectionLimit', async () => {
+it('returns items beyond selectionLimit, for the form to report', async () => {
   mockResponse({
     assets: [1, 2, 3].map(index => ({ uri: `file:///${index}.jpg` })),
   });
@@ -69,7 +69,11 @@ it('drops items beyond selectionLimit', async () => {
   const result = await mediaPicker.pickMedia(PHOTO_OPTIONS);
 
   expect(result).toMatchObject({
-    items: [{ previewUri: 'file:///1.jpg' }, { previewUri: 'file:///2.jpg' }],
+    items: [
+      { previewUri: 'file:///1.jpg' },
+      { previewUri: 'file:///2.jpg' },
+      { previewUri: 'file:///3.jpg' },
+    ],
   });
 });
 

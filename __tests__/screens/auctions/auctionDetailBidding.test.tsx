@@ -1,13 +1,20 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
+  AUCTION_ROUTE,
   BID_ROUTE,
+  buildAuctionWithBid,
   buildLeadingAuction,
   renderAuctionDetail,
   reviewAndConfirmBid,
   reviewBid,
 } from '../../support/auctionDetail';
-import { getCurrentRoute } from '../../support/renderApp';
+import {
+  disconnectNetwork,
+  reconnectNetwork,
+} from '../../support/connectivity';
+import { buildPage } from '../../support/factories/pages';
+import { getCurrentRoute, navigateTo } from '../../support/renderApp';
 import { advanceTime } from '../../support/timers';
 import { pressButton, typeText } from '../../support/userActions';
 
@@ -49,18 +56,16 @@ it('restores the typed amount on the way back from Add Funds', async () => {
 });
 
 it('does not queue a bid that is confirmed offline', async () => {
-  const { device, fakeApi } = await renderAuctionDetail();
+  const context = await renderAuctionDetail();
   await pressButton('Bid ₹50,000');
   await reviewBid();
-  fakeApi.isReachable = false;
-  act(() => device.connectivity.setConnected(false));
-  await pressButton('Confirm ₹50,000');
+  await disconnectNetwork(context);
 
-  fakeApi.isReachable = true;
-  act(() => device.connectivity.setConnected(true));
+  await pressButton('Confirm ₹50,000');
+  await reconnectNetwork(context);
   await advanceTime(5_000);
 
-  expect(fakeApi.getRequests(BID_ROUTE)).toHaveLength(0);
+  expect(context.fakeApi.getRequests(BID_ROUTE)).toHaveLength(0);
 });
 
 it('starts from the minimum bid when the sheet is reopened', async () => {
@@ -101,4 +106,25 @@ it('shows why a proxy bid could not be stopped', async () => {
   await pressButton('Yes, stop');
 
   expect(screen.getByText(/took too long/)).toBeOnTheScreen();
+});
+
+it('opens the sheet at the price of the list when the saved detail is older', async () => {
+  const { fakeApi, realtime } = await renderAuctionDetail(
+    buildLeadingAuction(),
+  );
+  const outbidAuction = buildAuctionWithBid(52_000, {
+    myBidStatus: 'outbid',
+    version: 3,
+  });
+  await pressButton('Back');
+  fakeApi.setResponse('GET /auctions', buildPage([outbidAuction]));
+  fakeApi.deferResponse(AUCTION_ROUTE);
+  await realtime.sendEvent({ type: 'resync' });
+
+  await navigateTo('AuctionDetail', {
+    auctionId: 'auction-1',
+    bidMode: 'single',
+  });
+
+  expect(screen.getByLabelText('Bid amount')).toHaveDisplayValue('₹52,500');
 });

@@ -39,6 +39,16 @@ describe('states', () => {
     expect(screen.getByRole('tab', { name: 'Upcoming' })).toBeSelected();
   });
 
+  it('keeps Upcoming selected after a visit to another tab', async () => {
+    await renderAuctions([]);
+    await pressTab('Upcoming');
+
+    await pressTab('Wallet');
+    await pressTab('Auctions');
+
+    expect(screen.getByRole('tab', { name: 'Upcoming' })).toBeSelected();
+  });
+
   it('loads the list on Retry after an error', async () => {
     const fakeApi = new FakeApi();
     fakeApi.setTimeoutError('GET /auctions');

@@ -2,6 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions, Image } from 'react-native';
 
 import { renderAuctionDetail } from '../../support/auctionDetail';
+import {
+  disconnectNetwork,
+  reconnectNetwork,
+} from '../../support/connectivity';
 import { buildAuction } from '../../support/factories/auctions';
 import { buildMedia, buildVehicle } from '../../support/factories/vehicles';
 import { pressButton, pressTab } from '../../support/userActions';
@@ -53,6 +57,16 @@ describe('carousel', () => {
     fireEvent(screen.UNSAFE_getByType(Image), 'error');
 
     expect(screen.getByText('This photo did not load')).toBeOnTheScreen();
+  });
+
+  it('loads a failed photo again after a reconnection', async () => {
+    const context = await renderAuctionDetail();
+    await disconnectNetwork(context);
+    fireEvent(screen.UNSAFE_getByType(Image), 'error');
+
+    await reconnectNetwork(context);
+
+    expect(screen.queryByText('This photo did not load')).not.toBeOnTheScreen();
   });
 
   it('shows a placeholder for a vehicle without media', async () => {

@@ -4,7 +4,7 @@ import type { AuctionSummary } from '../../../src/services/generatedApi';
 import { buildAuction } from '../../support/factories/auctions';
 import { buildPage } from '../../support/factories/pages';
 import { getCurrentRoute, renderApp } from '../../support/renderApp';
-import { pressButton } from '../../support/userActions';
+import { pressButton, pressTab } from '../../support/userActions';
 
 async function renderWatchlist(auctions: AuctionSummary[]) {
   const { fakeApi } = await renderApp();
@@ -42,4 +42,14 @@ it('leads from the empty state to Auctions', async () => {
   await pressButton('See live auctions');
 
   expect(getCurrentRoute().name).toBe('Auctions');
+});
+
+it('leads from the empty state to Live when Upcoming was selected', async () => {
+  await renderApp();
+  await pressTab('Upcoming');
+  await pressButton('Watchlist');
+
+  await pressButton('See live auctions');
+
+  expect(screen.getByRole('tab', { name: 'Live' })).toBeSelected();
 });

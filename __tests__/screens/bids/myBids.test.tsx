@@ -1,9 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type {
   AuctionSummary,
   MyBidsSection,
 } from '../../../src/services/generatedApi';
+import { disconnectNetwork } from '../../support/connectivity';
 import {
   buildAuction,
   buildAuctionEvent,
@@ -11,7 +12,7 @@ import {
 import { buildPage } from '../../support/factories/pages';
 import { FakeApi } from '../../support/FakeApi';
 import { getCurrentRoute, renderApp } from '../../support/renderApp';
-import { advanceTime, flushUpdates, getTestTime } from '../../support/timers';
+import { advanceTime, getTestTime } from '../../support/timers';
 import {
   pressButton,
   pressRadio,
@@ -195,11 +196,9 @@ describe('rows', () => {
   });
 
   it('disables "Bid again" while offline', async () => {
-    const { device, fakeApi } = await renderMyBids({ outbid: [outbid] });
+    const context = await renderMyBids({ outbid: [outbid] });
 
-    fakeApi.isReachable = false;
-    act(() => device.connectivity.setConnected(false));
-    await flushUpdates();
+    await disconnectNetwork(context);
 
     expect(screen.getByRole('button', { name: 'Bid again' })).toBeDisabled();
   });

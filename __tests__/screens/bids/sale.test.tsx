@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Image } from 'react-native';
 
 import type { SaleDetail } from '../../../src/services/generatedApi';
 import { buildSale } from '../../support/factories/bids';
@@ -8,6 +9,7 @@ import {
   navigateTo,
   renderApp,
 } from '../../support/renderApp';
+import { API_URL } from '../../support/testContext';
 import { getTestTime, TEST_TIME } from '../../support/timers';
 import { pressButton } from '../../support/userActions';
 
@@ -81,6 +83,14 @@ it('says that a paid balance is refunded separately', async () => {
   expect(
     screen.getByText(/return the other ₹45,000 separately/),
   ).toBeOnTheScreen();
+});
+
+it('loads the thumbnail of the cover photo, not its full-size file', async () => {
+  await renderSale();
+
+  expect(screen.UNSAFE_getByType(Image).props.source.uri).toBe(
+    `${API_URL}/media/photo-thumb.jpg`,
+  );
 });
 
 it("calls the platform's number", async () => {

@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
+import { disconnectNetwork } from '../../support/connectivity';
 import { buildPage } from '../../support/factories/pages';
 import { buildOperator, buildPartner } from '../../support/factories/partners';
 import { buildQueueCounts } from '../../support/factories/requests';
@@ -136,11 +137,9 @@ describe('Partner queue', () => {
   });
 
   it('is read-only while offline', async () => {
-    const { fakeApi, device } = await renderPartnerQueue();
+    const context = await renderPartnerQueue();
 
-    fakeApi.isReachable = false;
-    act(() => device.connectivity.setConnected(false));
-    await flushUpdates();
+    await disconnectNetwork(context);
 
     expect(screen.getByRole('button', { name: 'Verify' })).toBeDisabled();
     expect(

@@ -1,6 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { RootStackParamList } from '../../../src/navigation/types';
+import { disconnectNetwork } from '../../support/connectivity';
 import { buildTopUp } from '../../support/factories/wallet';
 import { getCurrentRoute, navigateTo } from '../../support/renderApp';
 import { renderWallet } from '../../support/renderWallet';
@@ -109,11 +110,9 @@ it('leads to the deletion request that blocks a top-up', async () => {
 });
 
 it('disables payment offline, with the reason', async () => {
-  const { fakeApi, device } = await renderAddFunds();
+  const context = await renderAddFunds();
 
-  fakeApi.isReachable = false;
-  act(() => device.connectivity.setConnected(false));
-  await flushUpdates();
+  await disconnectNetwork(context);
 
   expect(screen.getByRole('button', { name: 'Pay ₹10,000' })).toBeDisabled();
   expect(screen.getByText('Reconnect to add funds.')).toBeOnTheScreen();

@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
+import { disconnectNetwork } from '../../support/connectivity';
 import { buildPage } from '../../support/factories/pages';
 import {
   buildTopUp,
@@ -66,11 +67,9 @@ describe('balance', () => {
   });
 
   it('disables Add Funds offline, with the reason', async () => {
-    const { fakeApi, device } = await renderWallet();
+    const context = await renderWallet();
 
-    fakeApi.isReachable = false;
-    act(() => device.connectivity.setConnected(false));
-    await flushUpdates();
+    await disconnectNetwork(context);
 
     expect(screen.getByRole('button', { name: 'Add Funds' })).toBeDisabled();
     expect(

@@ -19,7 +19,9 @@ const auctionId = 'auction-1';
 function useAuctionQueries() {
   useRealtimeUpdates();
   return {
-    items: api.useAuctionsInfiniteQuery({}).data?.pages[0]?.items ?? [],
+    items:
+      api.useAuctionsInfiniteQuery({ status: 'live' }).data?.pages[0]?.items ??
+      [],
     myBid: api.useMyBidsInfiniteQuery({}).data?.pages[0]?.items[0],
     watchedItem: api.useWatchlistInfiniteQuery().data?.pages[0]?.items[0],
     detail: api.useGetAuctionQuery({ auctionId }).data,
@@ -92,6 +94,7 @@ describe('events', () => {
     );
 
     await realtime.sendEvent(buildAuctionEvent('opened', { id: 'auction-3' }));
+    await advanceTime(2_000);
 
     expect(result.current.items).toMatchObject([{ id: 'auction-3' }]);
   });
@@ -111,6 +114,17 @@ describe('events', () => {
 
     expect(result.current.wallet?.total).toBe(7_000);
     expect(result.current.detail?.myBidStatus).toBe('outbid');
+  });
+
+  it('does not refetch the wallet for a watchlist reminder', async () => {
+    const { fakeApi, realtime } = await renderAuctionQueries();
+
+    await realtime.sendEvent({
+      type: 'notification',
+      notification: buildNotification({ kind: 'auction_closing' }),
+    });
+
+    expect(fakeApi.getRequests('GET /wallet')).toHaveLength(1);
   });
 
   it('shows the result of an auction that closed while the socket was down', async () => {

@@ -4,6 +4,7 @@ import {
   responseCached,
   selectCachedData,
 } from '../../../src/store/cache/offlineCacheSlice';
+import type { AppStore } from '../../../src/store/createStore';
 import { selectPartner } from '../../../src/store/session/accountSlice';
 import {
   signOut,
@@ -14,12 +15,16 @@ import {
   themePreferenceChanged,
 } from '../../../src/store/ui/appearanceSlice';
 import { appBackgrounded } from '../../../src/store/ui/appStateSlice';
+import {
+  AUCTION_ROUTE,
+  buildAuctionWithBid,
+} from '../../support/auctionDetail';
 import { buildAuction } from '../../support/factories/auctions';
 import { buildPage } from '../../support/factories/pages';
 import { buildPartner } from '../../support/factories/partners';
 import { createFakeDevice, type FakeDevice } from '../../support/fakeDevice';
 import { createTestContext } from '../../support/testContext';
-import { flushUpdates } from '../../support/timers';
+import { advanceTime, flushUpdates } from '../../support/timers';
 
 const { auctions, getAuction } = api.endpoints;
 const auctionId = 'auction-1';
@@ -75,9 +80,69 @@ it("erases the account's data from storage at sign-out", async () => {
 
   await store.dispatch(signOut());
 
-  expect(await device.keyValueStorage.getItem('persist:root')).not.toMatch(
-    /Asha|Enfield/,
-  );
+  expect(device.keyValueStorage.getStoredText()).not.toMatch(/Asha|Enfield/);
+});
+
+describe('writes to storage', () => {
+  async function createContextWithStorageSpy() {
+    const context = await createContextWithSavedData();
+    await advanceTime(5_000);
+    const setItem = jest.spyOn(context.device.keyValueStorage, 'setItem');
+    return { ...context, setItem };
+  }
+
+  async function refetchAuction(store: AppStore) {
+    await store.dispatch(
+      getAuction.initiate({ auctionId }, { forceRefetch: true }),
+    );
+    await advanceTime(5_000);
+  }
+
+  it('skips a response that is unchanged', async () => {
+    const { store, setItem } = await createContextWithStorageSpy();
+
+    await refetchAuction(store);
+
+    expect(setItem).not.toHaveBeenCalled();
+  });
+
+  it('saves a response that has a new price', async () => {
+    const { store, fakeApi, device } = await createContextWithSavedData();
+    fakeApi.setResponse(AUCTION_ROUTE, buildAuctionWithBid(51_234));
+
+    await refetchAuction(store);
+
+    expect(device.keyValueStorage.getStoredText()).toContain('51234');
+  });
+
+  it('saves the time of an unchanged response a minute later', async () => {
+    const { store, device } = await createContextWithSavedData();
+    await advanceTime(60_000);
+
+    await refetchAuction(store);
+
+    expect(device.keyValueStorage.getStoredText()).toContain('T10:31:00');
+  });
+
+  it('skips search results', async () => {
+    const { store, setItem } = await createContextWithStorageSpy();
+
+    await store.dispatch(auctions.initiate({ search: 'enfield' }));
+    await advanceTime(5_000);
+
+    expect(setItem).not.toHaveBeenCalled();
+  });
+
+  it('does not rewrite the saved responses when another slice changes', async () => {
+    const { store, setItem } = await createContextWithStorageSpy();
+
+    store.dispatch(themePreferenceChanged('dark'));
+    await advanceTime(5_000);
+
+    expect(setItem.mock.calls).toEqual([
+      ['persist:root', expect.not.stringContaining('Enfield')],
+    ]);
+  });
 });
 
 it('drops the oldest entry when it is full', () => {

@@ -101,7 +101,7 @@ it('keeps the token out of unencrypted storage', async () => {
   await store.dispatch(api.endpoints.verifyCode.initiate({ signInRequest }));
   await advanceTime(10_000);
 
-  const storedState = await device.keyValueStorage.getItem('persist:root');
+  const storedState = device.keyValueStorage.getStoredText();
   expect(storedState).toContain('Asha Kulkarni');
   expect(storedState).not.toContain(TOKEN);
 });

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServerTimeSelector } from '../../hooks/time/useServerTime';
+import { useOpenLiveAuctions } from '../../hooks/useOpenLiveAuctions';
 import type { AuctionDetail } from '../../services/generatedApi';
 import type { BidMode } from '../bids/bidOffer';
 import { BottomBar } from '../ui/BottomBar';
@@ -67,6 +68,7 @@ function PendingStatusBar({
 function EndedBar({ auction }: { auction: AuctionDetail }): ReactElement {
   const { t } = useTranslation('auctionDetail', { keyPrefix: 'actions' });
   const navigation = useNavigation();
+  const openLiveAuctions = useOpenLiveAuctions();
 
   return (
     <BottomBar>
@@ -86,9 +88,7 @@ function EndedBar({ auction }: { auction: AuctionDetail }): ReactElement {
         <Button
           variant="tinted"
           label={t('browse')}
-          onPress={() =>
-            navigation.navigate('Tabs', { screen: 'Auctions' }, { pop: true })
-          }
+          onPress={openLiveAuctions}
         />
       )}
     </BottomBar>

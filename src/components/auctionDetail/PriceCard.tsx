@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { getCurrentPrice } from '../../services/auctionPrice';
 import type { AuctionDetail } from '../../services/generatedApi';
 import { formatRupees } from '../../utils/format/formatNumber';
 import { BidStatusBadge } from '../auctions/BidStatusBadge';
@@ -49,7 +50,7 @@ export function PriceCard({ auction }: PriceCardProps): ReactElement {
         </Row>
         <FlashOnChange value={highestBid} itemId={auction.id}>
           <Text variant="display" numberOfLines={1} adjustsFontSizeToFit>
-            {formatRupees(highestBid ?? auction.basePrice)}
+            {formatRupees(getCurrentPrice(auction))}
           </Text>
         </FlashOnChange>
         <PriceRange auction={auction} />

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useMediaUrl } from '../../hooks/useMediaUrl';
 import type { AuctionSummary } from '../../services/generatedApi';
 import { spacing } from '../../theme/tokens';
+import { MediaImage } from '../media/MediaImage';
 import { Badge } from '../ui/Badge';
-import { RemoteImage } from '../ui/RemoteImage';
 import { BidStatusBadge } from './BidStatusBadge';
 import { CountdownBadge } from './CountdownBadge';
 
@@ -21,12 +20,11 @@ export function AuctionCardPhoto({
   hasBidStatus,
 }: AuctionCardPhotoProps): ReactElement {
   const { thumbUrl, mediaCount } = auction.vehicle;
-  const photoUrl = useMediaUrl(thumbUrl);
 
   return (
     <View>
-      <RemoteImage
-        uri={photoUrl}
+      <MediaImage
+        path={thumbUrl}
         placeholderIcon="motorbike"
         style={styles.photo}
       />

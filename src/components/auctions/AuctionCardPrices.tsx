@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getCurrentPrice } from '../../services/auctionPrice';
 import type { AuctionSummary } from '../../services/generatedApi';
 import { formatRupees } from '../../utils/format/formatNumber';
 import { Column } from '../ui/Column';
@@ -35,7 +36,7 @@ export function AuctionCardPrices({
         </Text>
         <FlashOnChange value={auction.highestBid} itemId={auction.id}>
           <Text variant="headline">
-            {formatRupees(auction.highestBid ?? auction.basePrice)}
+            {formatRupees(getCurrentPrice(auction))}
           </Text>
         </FlashOnChange>
       </Column>

@@ -1,15 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useMediaUrl } from '../../hooks/useMediaUrl';
 import type { VehicleSummary } from '../../services/generatedApi';
 import { radii } from '../../theme/tokens';
 import {
   formatVehicleName,
   formatVehicleSummary,
 } from '../../utils/format/formatVehicle';
+import { MediaImage } from '../media/MediaImage';
 import { Column } from '../ui/Column';
-import { RemoteImage } from '../ui/RemoteImage';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 
@@ -26,12 +25,10 @@ export function AuctionRowHeader({
   description = formatVehicleSummary(vehicle),
   badge,
 }: AuctionRowHeaderProps): ReactElement {
-  const thumbnailUrl = useMediaUrl(vehicle.thumbUrl);
-
   return (
     <Row gap="md">
-      <RemoteImage
-        uri={thumbnailUrl}
+      <MediaImage
+        path={vehicle.thumbUrl}
         placeholderIcon="motorbike"
         style={styles.thumbnail}
       />

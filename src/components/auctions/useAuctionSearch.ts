@@ -1,14 +1,14 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 
 import { useDebouncedValue } from '../../hooks/forms/useDebouncedValue';
+import type { AuctionSegment, TabScreenProps } from '../../navigation/types';
 import type { ListAuctionsApiArg } from '../../services/generatedApi';
 import {
   DEFAULT_FILTERS,
   hasRestrictions,
   type AuctionFilters,
 } from '../filters/auctionFilters';
-
-export type AuctionSegment = 'live' | 'scheduled';
 
 export interface AuctionSearch {
   segment: AuctionSegment;
@@ -25,7 +25,9 @@ export interface AuctionSearch {
 }
 
 export function useAuctionSearch(): AuctionSearch {
-  const [segment, setSegment] = useState<AuctionSegment>('live');
+  const navigation = useNavigation<TabScreenProps<'Auctions'>['navigation']>();
+  const route = useRoute<TabScreenProps<'Auctions'>['route']>();
+  const segment = route.params?.segment ?? 'live';
   const [text, setText] = useState('');
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
   const debouncedText = useDebouncedValue(text.trim());
@@ -48,7 +50,7 @@ export function useAuctionSearch(): AuctionSearch {
     filters,
     queryArguments,
     isRestricted: search !== undefined || hasRestrictions(filters),
-    setSegment,
+    setSegment: nextSegment => navigation.setParams({ segment: nextSegment }),
     setText,
     setFilters,
     clearSearch,

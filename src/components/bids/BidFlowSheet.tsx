@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getCurrentPrice } from '../../services/auctionPrice';
 import type { AuctionDetail } from '../../services/generatedApi';
 import { formatRupees } from '../../utils/format/formatNumber';
 import { CountdownBadge } from '../auctions/CountdownBadge';
@@ -12,6 +13,7 @@ import { BidConfirmStep } from './BidConfirmStep';
 import type { BidMode } from './bidOffer';
 import { BidResultActions } from './BidResultActions';
 import { BidResultStep } from './BidResultStep';
+import { OutbidBanners } from './OutbidBanners';
 import { useBidFlow, type BidStep } from './useBidFlow';
 
 interface BidFlowSheetProps {
@@ -21,9 +23,9 @@ interface BidFlowSheetProps {
   onClose: () => void;
 }
 
-interface StepProps {
+interface StepView {
   title: string;
-  children: ReactNode;
+  content: ReactNode;
   footer: ReactNode;
   /** False while a request is in flight, so that the partner always sees its result. */
   isDismissible?: boolean;
@@ -41,16 +43,16 @@ export function BidFlowSheet({
     auction.highestBid === null ? 'subtitle.basePrice' : 'subtitle.highestBid',
     {
       model: auction.vehicle.model,
-      amount: formatRupees(auction.highestBid ?? auction.basePrice),
+      amount: formatRupees(getCurrentPrice(auction)),
     },
   );
 
-  function getStepProps(step: BidStep): StepProps {
+  function getStepView(step: BidStep): StepView {
     switch (step.name) {
       case 'amount':
         return {
           title: t('titles.amount'),
-          children: (
+          content: (
             <BidAmountStep
               auction={auction}
               form={flow.form}
@@ -65,7 +67,7 @@ export function BidFlowSheet({
         return {
           title: t(`titles.confirm.${step.offer.mode}`),
           isDismissible: !step.isSubmitting,
-          children: (
+          content: (
             <BidConfirmStep
               auction={auction}
               offer={step.offer}
@@ -85,7 +87,7 @@ export function BidFlowSheet({
         return {
           title: t(`titles.${step.result.status}`),
           isDismissible: step.result.status !== 'checking',
-          children: <BidResultStep auction={auction} result={step.result} />,
+          content: <BidResultStep auction={auction} result={step.result} />,
           footer: (
             <BidResultActions
               auction={auction}
@@ -98,6 +100,8 @@ export function BidFlowSheet({
     }
   }
 
+  const { content, ...sheetProps } = getStepView(flow.step);
+
   return (
     <BottomSheet
       isVisible={isVisible}
@@ -105,7 +109,13 @@ export function BidFlowSheet({
       closeLabel={t('common:actions.close')}
       subtitle={subtitle}
       trailing={<CountdownBadge auction={auction} isCompact />}
-      {...getStepProps(flow.step)}
-    />
+      {...sheetProps}
+    >
+      <OutbidBanners
+        auction={auction}
+        isResultVisible={flow.step.name === 'result'}
+      />
+      {content}
+    </BottomSheet>
   );
 }

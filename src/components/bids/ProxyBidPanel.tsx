@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { api } from '../../services/api';
 import { getErrorMessage } from '../../services/apiError';
+import { getCurrentPrice } from '../../services/auctionPrice';
 import type { AuctionSummary } from '../../services/generatedApi';
 import { formatRupees } from '../../utils/format/formatNumber';
 import { Banner } from '../ui/Banner';
@@ -76,7 +77,7 @@ function ActiveProxyBid({
         icon="autorenew-off"
         title={t('stopTitle')}
         message={t('stopMessage', {
-          amount: formatRupees(auction.highestBid ?? auction.basePrice),
+          amount: formatRupees(getCurrentPrice(auction)),
         })}
         confirmLabel={t('confirmStop')}
         cancelLabel={t('keep')}

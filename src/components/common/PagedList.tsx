@@ -5,11 +5,13 @@ import {
   type FlashListRef,
 } from '@shopify/flash-list';
 import {
-  useContext,
-  useMemo,
   type ReactElement,
   type ReactNode,
   type Ref,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useMemo,
 } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -60,7 +62,7 @@ export function PagedList<Item extends ListItem>({
     paddingBottom: spacing.lg + (hasTabBar ? 0 : insets.bottom),
   };
 
-  async function handleEndReached(): Promise<void> {
+  async function loadNextPage(): Promise<void> {
     if (
       !query.hasNextPage ||
       query.isFetchingNextPage ||
@@ -74,6 +76,15 @@ export function PagedList<Item extends ListItem>({
     }
     query.fetchNextPage();
   }
+
+  // Socket events can remove every loaded item, and an empty list never reaches its end.
+  const isAwaitingItems = items.length === 0 && query.hasNextPage;
+  const refillList = useEffectEvent(loadNextPage);
+  useEffect(() => {
+    if (isAwaitingItems) {
+      void refillList();
+    }
+  }, [isAwaitingItems]);
 
   return (
     <>
@@ -89,12 +100,12 @@ export function PagedList<Item extends ListItem>({
         // The default would leave a new first item above the visible area.
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={<RefreshControl {...refreshProps} />}
-        onEndReached={handleEndReached}
+        onEndReached={loadNextPage}
         onEndReachedThreshold={1}
         ItemSeparatorComponent={ItemSeparator}
         ListEmptyComponent={
           pages ? (
-            emptyState
+            <>{!isAwaitingItems && emptyState}</>
           ) : (
             <QueryFallback query={query} skeleton={skeleton} />
           )

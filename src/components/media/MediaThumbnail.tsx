@@ -1,14 +1,10 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useMediaUrl } from '../../hooks/useMediaUrl';
 import type { MediaItem } from '../../services/generatedApi';
-import { RemoteImage } from '../ui/RemoteImage';
+import { MediaImage, type MediaImageProps } from './MediaImage';
 
-interface MediaThumbnailProps extends Omit<
-  ComponentProps<typeof RemoteImage>,
-  'uri'
-> {
+interface MediaThumbnailProps extends Omit<MediaImageProps, 'path'> {
   item: MediaItem;
 }
 
@@ -18,11 +14,9 @@ export function MediaThumbnail({
   style,
   ...imageProps
 }: MediaThumbnailProps): ReactElement {
-  const uri = useMediaUrl(item.thumbUrl);
-
   return (
-    <RemoteImage
-      uri={uri}
+    <MediaImage
+      path={item.thumbUrl}
       style={[StyleSheet.absoluteFill, style]}
       {...imageProps}
     />

@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useOpenLiveAuctions } from '../../hooks/useOpenLiveAuctions';
 import type { MyBidsSection } from '../../services/generatedApi';
 import { EmptyState } from '../ui/EmptyState';
 import type { IconName } from '../ui/Icon';
@@ -22,7 +22,7 @@ export function MyBidsEmptyState({
   section,
 }: MyBidsEmptyStateProps): ReactElement {
   const { t } = useTranslation('myBids');
-  const navigation = useNavigation();
+  const openLiveAuctions = useOpenLiveAuctions();
 
   return (
     <EmptyState
@@ -31,8 +31,7 @@ export function MyBidsEmptyState({
       message={t(`empty.${section}.message`)}
       action={{
         label: t('empty.action'),
-        onPress: () =>
-          navigation.navigate('Tabs', { screen: 'Auctions' }, { pop: true }),
+        onPress: openLiveAuctions,
       }}
     />
   );

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { usePollingOptions } from '../../hooks/queries/usePollingOptions';
+import { useOpenLiveAuctions } from '../../hooks/useOpenLiveAuctions';
 import { api } from '../../services/api';
 import type { NotificationItem } from '../../services/generatedApi';
 import { getUniqueItems } from '../../services/queryResult';
@@ -18,7 +18,7 @@ import { UnreadSummary } from './UnreadSummary';
 
 export function NotificationList(): ReactElement {
   const { t } = useTranslation('notifications');
-  const navigation = useNavigation();
+  const openLiveAuctions = useOpenLiveAuctions();
   const pollingOptions = usePollingOptions();
   const query = api.useNotificationsInfiniteQuery(undefined, pollingOptions);
   const countQuery = api.useGetUnreadCountQuery(undefined, pollingOptions);
@@ -27,10 +27,6 @@ export function NotificationList(): ReactElement {
   const unreadCount =
     countQuery.data?.count ??
     notifications.filter(({ isRead }) => !isRead).length;
-
-  function openAuctions(): void {
-    navigation.navigate('Tabs', { screen: 'Auctions' }, { pop: true });
-  }
 
   return (
     <PagedList
@@ -43,7 +39,7 @@ export function NotificationList(): ReactElement {
           icon="bell-outline"
           title={t('empty.title')}
           message={t('empty.message')}
-          action={{ label: t('empty.action'), onPress: openAuctions }}
+          action={{ label: t('empty.action'), onPress: openLiveAuctions }}
         />
       }
       ListHeaderComponent={

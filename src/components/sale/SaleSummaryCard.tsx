@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useMediaUrl } from '../../hooks/useMediaUrl';
 import type { SaleDetail, SaleStatus } from '../../services/generatedApi';
 import { sizes, spacing, type Tone } from '../../theme/tokens';
 import {
@@ -11,6 +10,8 @@ import {
   formatRupees,
 } from '../../utils/format/formatNumber';
 import { formatVehicleName } from '../../utils/format/formatVehicle';
+import { CARD_PHOTO_ASPECT_RATIO } from '../auctions/AuctionCardPhoto';
+import { MediaImage } from '../media/MediaImage';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { Column } from '../ui/Column';
@@ -18,7 +19,6 @@ import { DetailRow } from '../ui/DetailRow';
 import { Divider } from '../ui/Divider';
 import { Icon, type IconName } from '../ui/Icon';
 import { PressableScale } from '../ui/PressableScale';
-import { RemoteImage } from '../ui/RemoteImage';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 
@@ -39,13 +39,11 @@ export function SaleSummaryCard({ sale }: SaleSummaryCardProps): ReactElement {
   const navigation = useNavigation();
   const { vehicle, lotNumber } = sale.auction;
   const vehicleName = formatVehicleName(vehicle);
-  const coverPhoto = vehicle.media.find(({ kind }) => kind === 'photo');
-  const photoUrl = useMediaUrl(coverPhoto?.url ?? null);
 
   return (
     <Card padding="none">
-      <RemoteImage
-        uri={photoUrl}
+      <MediaImage
+        path={vehicle.thumbUrl}
         placeholderIcon="motorbike"
         style={styles.photo}
       />
@@ -132,7 +130,7 @@ function SaleAmounts({
 }
 
 const styles = StyleSheet.create({
-  photo: { width: '100%', aspectRatio: 15 / 8 },
+  photo: { width: '100%', aspectRatio: CARD_PHOTO_ASPECT_RATIO },
   badge: { position: 'absolute', top: spacing.md, left: spacing.md },
   body: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   vehicleRow: { minHeight: sizes.touchTarget },

@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import {
   Image,
   StyleSheet,
@@ -11,13 +11,15 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-interface RemoteImageProps {
+export interface RemoteImageProps {
   uri: string | null | undefined;
   /** Omit it for an image that adjacent text already describes. */
   label?: string;
   resizeMode?: 'cover' | 'contain';
   placeholderIcon?: IconName;
   placeholderMessage?: string;
+  /** A change loads a failed image again. */
+  retryKey?: unknown;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -27,12 +29,15 @@ export function RemoteImage({
   resizeMode = 'cover',
   placeholderIcon = 'image-off-outline',
   placeholderMessage,
+  retryKey,
   style,
 }: RemoteImageProps): ReactElement {
   const styles = useStyles();
   // Storing the URI keeps a failure from carrying over to a recycled list cell.
   const [failedUri, setFailedUri] = useState<RemoteImageProps['uri']>();
   const handleError = useCallback(() => setFailedUri(uri), [uri]);
+
+  useEffect(() => setFailedUri(undefined), [retryKey]);
 
   return (
     <View style={[styles.frame, style]}>

@@ -26,10 +26,7 @@ export const mediaPicker: MediaPicker = {
     if (errorCode === 'permission') {
       return { status: 'denied' };
     }
-    // The document picker that older Android versions fall back to ignores selectionLimit.
-    const items = assets
-      .slice(0, selectionLimit)
-      .flatMap(asset => convertAsset(kind, asset) ?? []);
+    const items = assets.flatMap(asset => convertAsset(kind, asset) ?? []);
     return items.length > 0
       ? { status: 'picked', items }
       : { status: 'failed' };

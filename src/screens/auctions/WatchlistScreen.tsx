@@ -6,18 +6,13 @@ import { BackHeader } from '../../components/common/BackHeader';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { usePollingOptions } from '../../hooks/queries/usePollingOptions';
-import type { RootScreenProps } from '../../navigation/types';
+import { useOpenLiveAuctions } from '../../hooks/useOpenLiveAuctions';
 import { api } from '../../services/api';
 
-export function WatchlistScreen({
-  navigation,
-}: RootScreenProps<'Watchlist'>): ReactElement {
+export function WatchlistScreen(): ReactElement {
   const { t } = useTranslation('auctions');
+  const openLiveAuctions = useOpenLiveAuctions();
   const query = api.useWatchlistInfiniteQuery(undefined, usePollingOptions());
-
-  function openAuctions(): void {
-    navigation.navigate('Tabs', { screen: 'Auctions' }, { pop: true });
-  }
 
   return (
     <Screen>
@@ -29,7 +24,7 @@ export function WatchlistScreen({
             icon="heart-outline"
             title={t('watchlist.emptyTitle')}
             message={t('watchlist.emptyMessage')}
-            action={{ label: t('seeSegment.live'), onPress: openAuctions }}
+            action={{ label: t('seeSegment.live'), onPress: openLiveAuctions }}
           />
         }
       />

@@ -1,5 +1,8 @@
 import { api } from '../../services/api';
-import type { AuctionSummary } from '../../services/generatedApi';
+import type {
+  AuctionStatus,
+  AuctionSummary,
+} from '../../services/generatedApi';
 import type { AppThunk, RootState } from '../types';
 
 export const AUCTION_ENDPOINTS = [
@@ -9,6 +12,14 @@ export const AUCTION_ENDPOINTS = [
   'listings',
   'getAuction',
 ] as const;
+
+type AuctionEndpoint = (typeof AUCTION_ENDPOINTS)[number];
+
+interface AuctionQuery {
+  name: AuctionEndpoint;
+  arg: unknown;
+  data: unknown;
+}
 
 type AuctionData = AuctionSummary | { pages: { items: AuctionSummary[] }[] };
 
@@ -24,37 +35,97 @@ export function extractAuctions(queryData: unknown): AuctionSummary[] {
   return 'pages' in data ? data.pages.flatMap(page => page.items) : [data];
 }
 
-/** Returns every cached copy of every auction. */
-export function getCachedAuctions(state: RootState): AuctionSummary[] {
-  return Object.values(state.api.queries)
-    .filter(entry =>
-      AUCTION_ENDPOINTS.some(name => name === entry?.endpointName),
-    )
-    .flatMap(entry => extractAuctions(entry?.data));
-}
-
 /** Writes update to each cached copy that is not newer. Other items keep their identity. */
 export function updateCachedAuction(update: AuctionUpdate): AppThunk {
-  function patchData(data: unknown): void {
-    extractAuctions(data)
-      .filter(auction => auction.id === update.id)
-      .forEach(auction => patchAuction(auction, update));
-  }
-
   return (dispatch, getState) => {
-    for (const name of AUCTION_ENDPOINTS) {
-      for (const arg of api.util.selectCachedArgsForQuery(getState(), name)) {
+    for (const { name, arg, data } of getAuctionQueries(getState())) {
+      if (
+        extractAuctions(data).some(auction =>
+          isUpdateApplicable(auction, update),
+        )
+      ) {
         // TypeScript cannot relate a union of names to its union of arguments.
-        dispatch(api.util.updateQueryData(name, arg as never, patchData));
+        dispatch(
+          api.util.updateQueryData(name, arg as never, (draft: unknown) =>
+            patchQueryData(
+              draft as AuctionData,
+              update,
+              getListStatus(name, arg),
+            ),
+          ),
+        );
       }
     }
   };
 }
 
-function patchAuction(auction: AuctionSummary, update: AuctionUpdate): void {
-  if (update.version !== undefined && update.version < auction.version) {
-    return;
+/** Applies each auction of previousState that is newer than its copy in queryData. */
+export function restoreNewerAuctions(
+  queryData: unknown,
+  previousState: RootState,
+): AppThunk {
+  return dispatch => {
+    const versions = new Map(
+      extractAuctions(queryData).map(({ id, version }) => [id, version]),
+    );
+    getAuctionQueries(previousState)
+      .flatMap(({ data }) => extractAuctions(data))
+      .filter(({ id, version }) => version > (versions.get(id) ?? Infinity))
+      .forEach(auction => dispatch(updateCachedAuction(auction)));
+  };
+}
+
+export function isAuctionEndpoint(name?: string): name is AuctionEndpoint {
+  return AUCTION_ENDPOINTS.some(endpoint => endpoint === name);
+}
+
+function getAuctionQueries(state: RootState): AuctionQuery[] {
+  return Object.values(state.api.queries).flatMap(query =>
+    query && isAuctionEndpoint(query.endpointName)
+      ? { name: query.endpointName, arg: query.originalArgs, data: query.data }
+      : [],
+  );
+}
+
+/** Returns the auction status to which a query is restricted, if there is one. */
+function getListStatus(
+  name: AuctionEndpoint,
+  arg: unknown,
+): AuctionStatus | undefined {
+  return name === 'auctions' || name === 'listings'
+    ? (arg as { status?: AuctionStatus }).status
+    : undefined;
+}
+
+/** An auction whose status differs from listStatus leaves the list. */
+function patchQueryData(
+  data: AuctionData,
+  update: AuctionUpdate,
+  listStatus?: AuctionStatus,
+): void {
+  if (
+    'pages' in data &&
+    listStatus &&
+    update.status &&
+    update.status !== listStatus
+  ) {
+    for (const page of data.pages) {
+      page.items = page.items.filter(auction => auction.id !== update.id);
+    }
   }
+  extractAuctions(data)
+    .filter(auction => isUpdateApplicable(auction, update))
+    .forEach(auction => patchAuction(auction, update));
+}
+
+function isUpdateApplicable(
+  auction: AuctionSummary,
+  { id, version = Infinity }: AuctionUpdate,
+): boolean {
+  return auction.id === id && auction.version <= version;
+}
+
+function patchAuction(auction: AuctionSummary, update: AuctionUpdate): void {
   // A list item and a detail differ in their fields and in the shape of vehicle.
   const sharedFields = Object.entries(update).filter(
     ([field]) => field in auction && field !== 'vehicle',

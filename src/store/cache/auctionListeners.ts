@@ -4,8 +4,7 @@ import { api } from '../../services/api';
 import type { StartListening } from '../types';
 import {
   AUCTION_ENDPOINTS,
-  extractAuctions,
-  getCachedAuctions,
+  restoreNewerAuctions,
   updateCachedAuction,
 } from './auctionCache';
 
@@ -47,16 +46,8 @@ export function addAuctionListeners(startListening: StartListening): void {
 function addVersionListener(startListening: StartListening): void {
   startListening({
     matcher: isQueryResponse,
-    effect: ({ payload }, { dispatch, getOriginalState }) => {
-      const receivedVersions = new Map(
-        extractAuctions(payload).map(({ id, version }) => [id, version]),
-      );
-      for (const auction of getCachedAuctions(getOriginalState())) {
-        if (auction.version > (receivedVersions.get(auction.id) ?? Infinity)) {
-          dispatch(updateCachedAuction(auction));
-        }
-      }
-    },
+    effect: ({ payload }, { dispatch, getOriginalState }) =>
+      dispatch(restoreNewerAuctions(payload, getOriginalState())),
   });
 }
 

@@ -4,6 +4,7 @@ import { api } from '../../services/api';
 import { isPagedData } from '../../services/queryResult';
 import { selectPartner } from '../session/accountSlice';
 import type { RootState, StartListening } from '../types';
+import { isAuctionEndpoint, restoreNewerAuctions } from './auctionCache';
 import { responseCached, selectCachedData } from './offlineCacheSlice';
 
 /** Storage is unencrypted, so bank details and other partners' data stay out of it. */
@@ -26,6 +27,8 @@ const isQueryPending = isAnyOf(
   ...CACHED_ENDPOINTS.map(endpoint => endpoint.matchPending),
 );
 
+const ISO_MINUTE_LENGTH = 'YYYY-MM-DDTHH:mm'.length;
+
 type QueryEntries = Parameters<typeof api.util.upsertQueryEntries>[0];
 
 export function addOfflineCacheListeners(startListening: StartListening): void {
@@ -33,7 +36,15 @@ export function addOfflineCacheListeners(startListening: StartListening): void {
     matcher: isQueryFulfilled,
     effect: ({ meta, payload }, { dispatch, getState }) => {
       const key = getEntryKey(getState(), meta.arg.queryCacheKey);
-      dispatch(responseCached({ key, data: keepFirstPage(payload) }));
+      const data = keepFirstPage(payload);
+      const savedData = selectCachedData(getState(), key);
+      // Each pause in typing is a new search, and its results would evict a useful entry.
+      if (
+        !hasSearchText(meta.arg.originalArgs) &&
+        serializeContent(data) !== serializeContent(savedData)
+      ) {
+        dispatch(responseCached({ key, data }));
+      }
     },
   });
 
@@ -45,11 +56,15 @@ export function addOfflineCacheListeners(startListening: StartListening): void {
       const state = getState();
       const hasData = state.api.queries[queryCacheKey]?.data !== undefined;
       const value = selectCachedData(state, getEntryKey(state, queryCacheKey));
-      if (!hasData && value !== undefined) {
-        const entries = [{ endpointName, arg, value }] as QueryEntries;
-        dispatch(
-          api.util.upsertQueryEntries(entries, { keepRequestState: true }),
-        );
+      if (hasData || value === undefined) {
+        return;
+      }
+      const entries = [{ endpointName, arg, value }] as QueryEntries;
+      dispatch(
+        api.util.upsertQueryEntries(entries, { keepRequestState: true }),
+      );
+      if (isAuctionEndpoint(endpointName)) {
+        dispatch(restoreNewerAuctions(value, state));
       }
     },
   });
@@ -63,4 +78,15 @@ function keepFirstPage(data: unknown): unknown {
   return isPagedData(data)
     ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
     : data;
+}
+
+function hasSearchText(queryArg: unknown): boolean {
+  return Boolean((queryArg as { search?: string } | undefined)?.search);
+}
+
+/** serverTime differs in every response, but the offline banner shows only its minute. */
+function serializeContent(data: unknown): string {
+  return JSON.stringify(data, (field, value: unknown) =>
+    field === 'serverTime' ? String(value).slice(0, ISO_MINUTE_LENGTH) : value,
+  );
 }

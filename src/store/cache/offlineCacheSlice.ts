@@ -10,17 +10,23 @@ interface OfflineCacheEntry {
   data: unknown;
 }
 
-/** Ordered from the most recently saved entry to the least. */
-const initialState: OfflineCacheEntry[] = [];
+export interface OfflineCacheState {
+  /** Ordered from the most recently saved entry to the least. */
+  entries: OfflineCacheEntry[];
+}
+
+const initialState: OfflineCacheState = { entries: [] };
 
 /** Outlives RTK Query's cache, which drops an entry soon after its screen closes. */
 export const offlineCacheSlice = createSlice({
   name: 'offlineCache',
   initialState,
   reducers: {
-    responseCached(entries, { payload }: PayloadAction<OfflineCacheEntry>) {
-      const otherEntries = entries.filter(entry => entry.key !== payload.key);
-      return [payload, ...otherEntries].slice(0, MAXIMUM_ENTRY_COUNT);
+    responseCached(state, { payload }: PayloadAction<OfflineCacheEntry>) {
+      const otherEntries = state.entries.filter(
+        ({ key }) => key !== payload.key,
+      );
+      state.entries = [payload, ...otherEntries].slice(0, MAXIMUM_ENTRY_COUNT);
     },
     offlineCacheCleared: () => initialState,
   },
@@ -28,7 +34,7 @@ export const offlineCacheSlice = createSlice({
     builder.addCase(sessionEnded, () => initialState);
   },
   selectors: {
-    selectCachedData: (entries, key: string) =>
+    selectCachedData: ({ entries }, key: string) =>
       entries.find(entry => entry.key === key)?.data,
   },
 });

@@ -1,10 +1,16 @@
 import { api } from '../../services/api';
-import type { RealtimeEvent } from '../../services/generatedApi';
+import type {
+  AuctionEvent,
+  NotificationItem,
+  RealtimeEvent,
+} from '../../services/generatedApi';
 import { openRealtimeConnection } from '../../services/realtimeConnection';
 import {
-  getAuctionEventTags,
+  getDeferredEventTags,
+  getImmediateEventTags,
   getNotificationTags,
 } from '../../services/realtimeTags';
+import { createTagBatcher } from '../../services/tagBatcher';
 import { updateCachedAuction } from '../cache/auctionCache';
 import type { AppThunk } from '../types';
 import { toastShown } from '../ui/toastsSlice';
@@ -16,11 +22,26 @@ export function connectRealtime(): AppThunk<(() => void) | undefined> {
     if (token === null) {
       return undefined;
     }
+    const deferInvalidation = createTagBatcher(tags =>
+      dispatch(api.util.invalidateTags(tags)),
+    );
+
+    function handleEvent(event: RealtimeEvent): void {
+      if (event.type === 'auction') {
+        dispatch(applyAuctionEvent(event));
+        deferInvalidation(getDeferredEventTags(event));
+      } else if (event.type === 'notification') {
+        dispatch(applyNotification(event.notification));
+      } else if (event.type === 'resync') {
+        dispatch(refreshAllQueries());
+      }
+    }
+
     return openRealtimeConnection({
       apiUrl,
       token,
       createSocket,
-      onEvent: event => dispatch(applyRealtimeEvent(event)),
+      onEvent: handleEvent,
       onReconnect: () => dispatch(refreshAllQueries()),
       // The response to GET /me decides whether to sign out, and gives the reason.
       onUnauthorized: () => dispatch(api.util.invalidateTags(['Account'])),
@@ -28,19 +49,18 @@ export function connectRealtime(): AppThunk<(() => void) | undefined> {
   };
 }
 
-function applyRealtimeEvent(event: RealtimeEvent): AppThunk {
+function applyAuctionEvent(event: AuctionEvent): AppThunk {
   return dispatch => {
-    if (event.type === 'auction') {
-      dispatch(updateCachedAuction(event.auction));
-      dispatch(api.util.invalidateTags(getAuctionEventTags(event)));
-    } else if (event.type === 'notification') {
-      const { notification } = event;
-      // One toast per auction, so that repeated outbids do not fill the screen.
-      const id = notification.auctionId ?? notification.id;
-      dispatch(toastShown({ id, notification }));
-      dispatch(api.util.invalidateTags(getNotificationTags(notification)));
-    } else if (event.type === 'resync') {
-      dispatch(refreshAllQueries());
-    }
+    dispatch(updateCachedAuction(event.auction));
+    dispatch(api.util.invalidateTags(getImmediateEventTags(event)));
+  };
+}
+
+function applyNotification(notification: NotificationItem): AppThunk {
+  return dispatch => {
+    // One toast per auction, so that repeated outbids do not fill the screen.
+    const id = notification.auctionId ?? notification.id;
+    dispatch(toastShown({ id, notification }));
+    dispatch(api.util.invalidateTags(getNotificationTags(notification)));
   };
 }

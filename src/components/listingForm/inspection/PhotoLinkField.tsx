@@ -2,16 +2,15 @@ import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useMediaUrl } from '../../../hooks/useMediaUrl';
 import type { MediaItem } from '../../../services/generatedApi';
 import type {
   InspectionValues,
   ParsedInspection,
 } from '../../../services/listing/inspectionForm';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
+import { MediaImage } from '../../media/MediaImage';
 import { Column } from '../../ui/Column';
 import { PressableScale } from '../../ui/PressableScale';
-import { RemoteImage } from '../../ui/RemoteImage';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { TileCornerIcon } from '../media/TileCornerIcon';
@@ -69,7 +68,6 @@ function PhotoOption({
   onPress,
 }: PhotoOptionProps): ReactElement {
   const styles = useStyles();
-  const thumbnailUrl = useMediaUrl(photo.thumbUrl);
 
   return (
     <PressableScale
@@ -79,7 +77,7 @@ function PhotoOption({
       onPress={onPress}
       style={[styles.option, isSelected && styles.selected]}
     >
-      <RemoteImage uri={thumbnailUrl} style={styles.image} />
+      <MediaImage path={photo.thumbUrl} style={styles.image} />
       {isSelected && <TileCornerIcon icon="check" />}
     </PressableScale>
   );

@@ -2,13 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useMediaUrl } from '../../../hooks/useMediaUrl';
 import type { MediaItem } from '../../../services/generatedApi';
 import { radii } from '../../../theme/tokens';
 import { formatCountdown } from '../../../utils/format/formatDuration';
+import { MediaImage } from '../../media/MediaImage';
 import { Badge } from '../../ui/Badge';
 import { PressableScale } from '../../ui/PressableScale';
-import { RemoteImage } from '../../ui/RemoteImage';
 import { MediaActionsSheet } from './MediaActionsSheet';
 import { TileCornerIcon } from './TileCornerIcon';
 
@@ -24,7 +23,6 @@ export function StoredMediaTile({
   isCover,
 }: StoredMediaTileProps): ReactElement {
   const { t } = useTranslation('listing');
-  const thumbnailUrl = useMediaUrl(item.thumbUrl);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const label = isCover ? t('media.coverLabel', { name }) : name;
 
@@ -35,7 +33,7 @@ export function StoredMediaTile({
         onPress={() => setIsSheetVisible(true)}
         style={StyleSheet.absoluteFill}
       >
-        <RemoteImage uri={thumbnailUrl} style={styles.image} />
+        <MediaImage path={item.thumbUrl} style={styles.image} />
         <TileCornerIcon icon="dots-horizontal" />
         {isCover && (
           <Badge tone="overlay" label={t('media.cover')} style={styles.badge} />
