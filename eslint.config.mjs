@@ -144,5 +144,5 @@ export default defineConfig(
     files: ['jest.setup.js'],
     languageOptions: { globals: { jest: 'readonly' } },
   },
-  { files: ['scripts/**'], rules: { 'no-console': 'off' } },
+  { files: ['jest.setup.js', 'scripts/**'], rules: { 'no-console': 'off' } },
 );

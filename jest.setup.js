@@ -12,3 +12,11 @@ jest.mock(
 );
 
 setUpTests();
+
+// react-native-modal calls InteractionManager. Every other warning is still printed.
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!String(message).startsWith('InteractionManager has been deprecated')) {
+    printWarning(message, ...details);
+  }
+};

@@ -1,6 +1,7 @@
 import type * as Api from '../../src/services/generatedApi';
 import { buildAuction } from './factories/auctions';
 import { buildPage } from './factories/pages';
+import { buildQueueCounts } from './factories/requests';
 import { buildWallet } from './factories/wallet';
 import type { Route } from './FakeApi';
 import { TEST_TIME } from './timers';
@@ -45,16 +46,7 @@ export function buildDefaultResponses(): [Route, unknown][] {
       } satisfies Api.MailPreferences,
     ],
     ['GET /notifications/unread-count', { count: 0 }],
-    [
-      'GET /queue-counts',
-      {
-        partners: 0,
-        bankTransfers: 0,
-        withdrawals: 0,
-        sales: 0,
-        deletions: 0,
-      } satisfies Api.QueueCounts,
-    ],
+    ['GET /queue-counts', buildQueueCounts()],
     ['GET /wallet', buildWallet()],
     ['GET /watchlist/count', { count: 0 }],
     ['GET /withdrawals/saved-account', { account: null }],

@@ -1,18 +1,8 @@
 import type { Tag } from './cacheTags';
 import type { AuctionEvent, NotificationItem } from './generatedApi';
 
-/** Returns the tags of an open auction's data that event changes but does not contain. */
-export function getImmediateEventTags({
-  change,
-  auction,
-}: AuctionEvent): Tag[] {
-  return change === 'bid' || change === 'opened'
-    ? []
-    : [{ type: 'AuctionDetail', id: auction.id }];
-}
-
 /** Returns the tags of the lists to which event can add a row. */
-export function getDeferredEventTags({ change, auction }: AuctionEvent): Tag[] {
+export function getAuctionEventTags({ change, auction }: AuctionEvent): Tag[] {
   switch (change) {
     case 'bid':
       return [];

@@ -3,7 +3,7 @@ import {
   getConditionFindings,
   summarizeFindings,
 } from '../../../src/components/inspection/inspectionFindings';
-import { VEHICLE_PARTS } from '../../../src/services/listing/inspectionForm';
+import { VEHICLE_PARTS } from '../../../src/services/vehicleEnums';
 import { TEST_TIME } from '../../support/timers';
 
 it('marks every item of an empty inspection as not checked', () => {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { MyListings } from '../../../src/components/listings/MyListings';
+import { SEARCH_DEBOUNCE_MS } from '../../../src/hooks/forms/useDebouncedSearch';
 import type {
   Listing,
   PartnerContact,
@@ -54,7 +55,7 @@ describe('filters', () => {
     const { fakeApi } = await renderListings();
 
     await typeText('Search listings', ' pulsar ');
-    await advanceTime(300);
+    await advanceTime(SEARCH_DEBOUNCE_MS);
 
     expect(getLastParams(fakeApi)).toMatchObject({ search: 'pulsar' });
     expect(screen.getByText('No matches')).toBeOnTheScreen();

@@ -8,6 +8,7 @@ import {
   buildLeadingAuction,
   renderAuctionDetail,
 } from '../../support/auctionDetail';
+import { disconnectNetwork } from '../../support/connectivity';
 import {
   buildAuction,
   buildAuctionEvent,
@@ -55,21 +56,41 @@ it('keeps the data and marks it stale after a failed poll', async () => {
   expect(screen.getByLabelText('Bid ₹50,000')).toBeEnabled();
 });
 
-it('shows "Confirming result" and then the new time after a missed extension', async () => {
-  const originalEndAt = getTestTime(1);
-  const { fakeApi } = await renderAuctionDetail(
-    buildAuction({ originalEndAt, endAt: originalEndAt }),
-  );
-  fakeApi.setResponse(
-    AUCTION_ROUTE,
-    buildAuctionWithBid(50_000, { originalEndAt, endAt: getTestTime(119) }),
-  );
+describe('a missed extension', () => {
+  async function reachOriginalEnd() {
+    const originalEndAt = getTestTime(1);
+    const { fakeApi } = await renderAuctionDetail(
+      buildAuction({ originalEndAt, endAt: originalEndAt }),
+    );
+    fakeApi.setResponse(
+      AUCTION_ROUTE,
+      buildAuctionWithBid(50_000, { originalEndAt, endAt: getTestTime(119) }),
+    );
+    await advanceTime(2_000);
+  }
 
-  await advanceTime(2_000);
-  expect(screen.getByText('Confirming result')).toBeOnTheScreen();
+  it('shows "Confirming result" until the next poll', async () => {
+    await reachOriginalEnd();
 
-  await advanceTime(1_000);
-  expect(screen.getByRole('timer')).toHaveTextContent(/01:5\d/);
+    expect(screen.getByText('Confirming result')).toBeOnTheScreen();
+  });
+
+  it('shows the new time after the next poll', async () => {
+    await reachOriginalEnd();
+
+    await advanceTime(1_000);
+
+    expect(screen.getByRole('timer')).toHaveTextContent(/01:5\d/);
+  });
+});
+
+it('disables Bid offline, with the reason', async () => {
+  const context = await renderAuctionDetail();
+
+  await disconnectNetwork(context);
+
+  expect(screen.getByLabelText('Bid ₹50,000')).toBeDisabled();
+  expect(screen.getByText('Connect to the internet to bid.')).toBeOnTheScreen();
 });
 
 it("shows no result between the closing event and the partner's own result", async () => {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { SEARCH_DEBOUNCE_MS } from '../../../src/hooks/forms/useDebouncedSearch';
 import { buildOperator } from '../../support/factories/partners';
 import type { FakeApi } from '../../support/FakeApi';
 import { renderApp } from '../../support/renderApp';
@@ -13,7 +14,6 @@ import {
   typeText,
 } from '../../support/userActions';
 
-const DEBOUNCE_DELAY_MS = 300;
 const SHEET_ANIMATION_MS = 1_000;
 const MAKES = ['Honda', 'Hero', 'TVS', 'Bajaj', 'Yamaha', 'KTM', 'Jawa', 'Ola'];
 
@@ -23,7 +23,7 @@ function getLastParams(fakeApi: FakeApi) {
 
 async function searchAuctions(text: string) {
   await typeText('Search auctions', text);
-  await advanceTime(DEBOUNCE_DELAY_MS);
+  await advanceTime(SEARCH_DEBOUNCE_MS);
 }
 
 async function renderFilterSheet() {

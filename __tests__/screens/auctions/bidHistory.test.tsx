@@ -32,7 +32,7 @@ it('names bidders by alias and the viewer as "You"', async () => {
   expect(screen.getByText('You')).toBeOnTheScreen();
 });
 
-it('has an empty state', async () => {
+it('says that there are no bids', async () => {
   await renderBidHistory();
 
   expect(screen.getByText('No bids yet')).toBeOnTheScreen();

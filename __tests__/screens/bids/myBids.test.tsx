@@ -22,23 +22,27 @@ import {
 
 type Sections = Partial<Record<MyBidsSection, AuctionSummary[]>>;
 
-const leading = buildAuction({
+const leadingAuction = buildAuction({
   myBidStatus: 'leading',
   myTopBid: 50_000,
   highestBid: 50_000,
 });
-const outbid = buildAuction({
-  ...leading,
+const outbidAuction = buildAuction({
+  ...leadingAuction,
   myBidStatus: 'outbid',
   highestBid: 51_000,
 });
-const won = buildAuction({
-  ...leading,
+const wonAuction = buildAuction({
+  ...leadingAuction,
   status: 'closed',
   closedAt: getTestTime(-60),
   myBidStatus: 'won',
 });
-const lost = buildAuction({ ...won, myBidStatus: 'lost', highestBid: 51_000 });
+const lostAuction = buildAuction({
+  ...wonAuction,
+  myBidStatus: 'lost',
+  highestBid: 51_000,
+});
 
 function setSections(fakeApi: FakeApi, sections: Sections) {
   fakeApi.setResponse('GET /bids/mine', ({ params }) =>
@@ -83,10 +87,10 @@ describe('sections', () => {
   });
 
   it.each([
-    ['Outbid 1', { leading: [leading], outbid: [outbid] }],
-    ['Leading 1', { leading: [leading], won: [won] }],
-    ['Won 1', { won: [won], lost: [lost] }],
-    ['Lost 1', { lost: [lost] }],
+    ['Outbid 1', { leading: [leadingAuction], outbid: [outbidAuction] }],
+    ['Leading 1', { leading: [leadingAuction], won: [wonAuction] }],
+    ['Won 1', { won: [wonAuction], lost: [lostAuction] }],
+    ['Lost 1', { lost: [lostAuction] }],
   ])(
     'opens on "%s" when no section is more urgent',
     async (expected, sections) => {
@@ -97,7 +101,7 @@ describe('sections', () => {
   );
 
   it('explains an empty section', async () => {
-    await renderMyBids({ leading: [leading] });
+    await renderMyBids({ leading: [leadingAuction] });
 
     await pressRadio('Won 0');
 
@@ -105,8 +109,8 @@ describe('sections', () => {
   });
 
   it('keeps the selected section when a pull changes the counts', async () => {
-    const { fakeApi } = await renderMyBids({ leading: [leading] });
-    setSections(fakeApi, { outbid: [outbid] });
+    const { fakeApi } = await renderMyBids({ leading: [leadingAuction] });
+    setSections(fakeApi, { outbid: [outbidAuction] });
 
     await pullToRefresh();
 
@@ -114,7 +118,7 @@ describe('sections', () => {
   });
 
   it('returns to Outbid on arrival from another tab', async () => {
-    await renderMyBids({ outbid: [outbid], won: [won] });
+    await renderMyBids({ outbid: [outbidAuction], won: [wonAuction] });
     await pressRadio('Won 1');
     await pressTab('Auctions');
 
@@ -125,9 +129,9 @@ describe('sections', () => {
 
   it('updates the counts when a countdown ends', async () => {
     const { fakeApi } = await renderMyBids({
-      leading: [{ ...leading, endAt: getTestTime(5) }],
+      leading: [{ ...leadingAuction, endAt: getTestTime(5) }],
     });
-    setSections(fakeApi, { won: [won] });
+    setSections(fakeApi, { won: [wonAuction] });
 
     await advanceTime(6_000);
 
@@ -137,22 +141,22 @@ describe('sections', () => {
 
 describe('rows', () => {
   it("shows the partner's top bid and the highest bid", async () => {
-    await renderMyBids({ outbid: [outbid] });
+    await renderMyBids({ outbid: [outbidAuction] });
 
     expect(screen.getByText('₹50,000')).toBeOnTheScreen();
     expect(screen.getByText('₹51,000')).toBeOnTheScreen();
   });
 
   it.each([
-    [/Classic 350/, 'AuctionDetail', undefined, { won: [won] }],
-    ['View purchase', 'Sale', undefined, { won: [won] }],
-    ['Bid again', 'AuctionDetail', 'single', { outbid: [outbid] }],
-    ['Auto-bid', 'AuctionDetail', 'proxy', { leading: [leading] }],
+    [/Classic 350/, 'AuctionDetail', undefined, { won: [wonAuction] }],
+    ['View purchase', 'Sale', undefined, { won: [wonAuction] }],
+    ['Bid again', 'AuctionDetail', 'single', { outbid: [outbidAuction] }],
+    ['Auto-bid', 'AuctionDetail', 'proxy', { leading: [leadingAuction] }],
     [
       /^Change/,
       'AuctionDetail',
       'proxy',
-      { leading: [{ ...leading, myMaximumAmount: 60_000 }] },
+      { leading: [{ ...leadingAuction, myMaximumAmount: 60_000 }] },
     ],
   ])('leads from %s to %s', async (buttonName, name, bidMode, sections) => {
     await renderMyBids(sections);
@@ -166,14 +170,16 @@ describe('rows', () => {
   });
 
   it("shows the maximum of the partner's proxy bid", async () => {
-    await renderMyBids({ leading: [{ ...leading, myMaximumAmount: 60_000 }] });
+    await renderMyBids({
+      leading: [{ ...leadingAuction, myMaximumAmount: 60_000 }],
+    });
 
     expect(screen.getByText(/₹60,000/)).toBeOnTheScreen();
   });
 
   it("raises the partner's top bid when their proxy bid answers a competing bid", async () => {
     const { realtime } = await renderMyBids({
-      leading: [{ ...leading, myMaximumAmount: 60_000 }],
+      leading: [{ ...leadingAuction, myMaximumAmount: 60_000 }],
     });
 
     await realtime.sendEvent(buildAuctionEvent('bid', { highestBid: 52_500 }));
@@ -182,21 +188,21 @@ describe('rows', () => {
   });
 
   it('marks a cancelled auction under Lost with its reason', async () => {
-    const cancelled = buildAuction({
-      ...lost,
+    const cancelledAuction = buildAuction({
+      ...lostAuction,
       status: 'cancelled',
       myBidStatus: 'void',
       cancellationReason: 'Seller withdrew',
     });
 
-    await renderMyBids({ lost: [cancelled] });
+    await renderMyBids({ lost: [cancelledAuction] });
 
     expect(screen.getByText('Cancelled')).toBeOnTheScreen();
     expect(screen.getByText(/Reason: Seller withdrew/)).toBeOnTheScreen();
   });
 
   it('disables "Bid again" while offline', async () => {
-    const context = await renderMyBids({ outbid: [outbid] });
+    const context = await renderMyBids({ outbid: [outbidAuction] });
 
     await disconnectNetwork(context);
 

@@ -83,7 +83,7 @@ describe('edit', () => {
     expect(getCurrentRoute().name).toBe('Operator');
   });
 
-  it('is refused for an auction that has started', async () => {
+  it('is blocked for an auction that has started', async () => {
     await openExistingListing('edit', buildAuction({ status: 'live' }));
 
     expect(screen.getByText('This listing cannot be edited')).toBeOnTheScreen();

@@ -44,7 +44,7 @@ it('uploads a failed photo when it is tapped', async () => {
   ).toBeOnTheScreen();
 });
 
-it("shows the server's reason for refusing a file", async () => {
+it("shows the server's reason for rejecting a file", async () => {
   const { device, fakeApi } = await openMediaStep();
   fakeApi.setError(UPLOAD_ROUTE, {
     status: 422,

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { SEARCH_DEBOUNCE_MS } from '../../../src/hooks/forms/useDebouncedSearch';
 import { disconnectNetwork } from '../../support/connectivity';
 import { buildPage } from '../../support/factories/pages';
 import { buildOperator, buildPartner } from '../../support/factories/partners';
@@ -101,7 +102,7 @@ describe('Partner queue', () => {
     const { fakeApi } = await renderPartnerQueue({ status: 'verified' });
 
     await typeText('Search partners', ' kulkarni ');
-    await advanceTime(300);
+    await advanceTime(SEARCH_DEBOUNCE_MS);
 
     expect(fakeApi.getRequests('GET /partners').at(-1)?.params).toMatchObject({
       status: 'verified',
@@ -112,7 +113,7 @@ describe('Partner queue', () => {
   it('clears a search that has no match', async () => {
     await renderApp({ partner: buildOperator() });
     await typeText('Search partners', 'Shimla');
-    await advanceTime(300);
+    await advanceTime(SEARCH_DEBOUNCE_MS);
 
     await pressButton('Show all');
 

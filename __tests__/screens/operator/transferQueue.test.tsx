@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { SEARCH_DEBOUNCE_MS } from '../../../src/hooks/forms/useDebouncedSearch';
 import type { BankTransferItem } from '../../../src/services/generatedApi';
 import { buildPage } from '../../support/factories/pages';
 import { buildBankTransferItem } from '../../support/factories/requests';
@@ -86,7 +87,7 @@ describe('Bank transfers', () => {
     );
 
     await typeText('Search transfers', 'MB7K2QX9TD');
-    await advanceTime(300);
+    await advanceTime(SEARCH_DEBOUNCE_MS);
 
     expect(screen.getByText('Not reported')).toBeOnTheScreen();
   });

@@ -14,7 +14,7 @@ import type { TestOptions } from '../../support/testContext';
 import { getTestTime } from '../../support/timers';
 import { pressButton, pressSwitch } from '../../support/userActions';
 
-const SAVE_PREFERENCES = 'PUT /notifications/mail-preferences';
+const PREFERENCES_ROUTE = 'PUT /notifications/mail-preferences';
 
 function setInbox(fakeApi: FakeApi, notifications: NotificationItem[]) {
   const count = notifications.filter(({ isRead }) => !isRead).length;
@@ -117,13 +117,13 @@ describe('inbox', () => {
 describe('e-mail preferences', () => {
   it('saves a second change together with a pending first one', async () => {
     const { fakeApi } = await renderInbox();
-    fakeApi.deferResponse(SAVE_PREFERENCES);
+    fakeApi.deferResponse(PREFERENCES_ROUTE);
     await pressButton('E-mail alerts');
 
     await pressSwitch('Outbid');
     await pressSwitch('Wallet');
 
-    expect(fakeApi.getRequests(SAVE_PREFERENCES).at(-1)?.body).toEqual({
+    expect(fakeApi.getRequests(PREFERENCES_ROUTE).at(-1)?.body).toEqual({
       outbid: false,
       watchlist: true,
       results: true,
@@ -133,7 +133,7 @@ describe('e-mail preferences', () => {
 
   it('reverts the switch and shows the error when saving fails', async () => {
     const { fakeApi } = await renderInbox();
-    fakeApi.setTimeoutError(SAVE_PREFERENCES);
+    fakeApi.setTimeoutError(PREFERENCES_ROUTE);
     await pressButton('E-mail alerts');
 
     await pressSwitch('Outbid');

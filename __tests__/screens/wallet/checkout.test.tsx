@@ -24,9 +24,14 @@ async function fireWebViewEvent(eventName: string, url?: string) {
   await flushUpdates();
 }
 
-it('shows a spinner until the page has loaded', async () => {
+it('shows a spinner while the page loads', async () => {
   await renderCheckout();
+
   expect(screen.getByLabelText(SPINNER_LABEL)).toBeOnTheScreen();
+});
+
+it('removes the spinner when the page has loaded', async () => {
+  await renderCheckout();
 
   await fireWebViewEvent('navigate', buildTopUp().checkoutUrl);
 

@@ -100,7 +100,15 @@ describe('form', () => {
     await typeText('IFSC', 'HDFC');
 
     await pressButton('Back');
+
     expect(getCurrentRoute().name).toBe('Withdraw');
+  });
+
+  it('discards typed bank details after a confirmation', async () => {
+    await renderWithdraw();
+    await typeText('IFSC', 'HDFC');
+    await pressButton('Back');
+
     await pressButton('Discard');
 
     expect(getCurrentRoute().name).toBe('Wallet');

@@ -38,6 +38,17 @@ describe.each(['closed', 'cancelled'] as const)('a %s event', status => {
   });
 });
 
+it('dispatches nothing for a bid on an auction that is not loaded', async () => {
+  const { store, realtime } = await renderAuctions([buildAuction()]);
+  await advanceTime(1_000);
+  const subscriber = jest.fn();
+  store.subscribe(subscriber);
+
+  await realtime.sendEvent(buildAuctionEvent('bid', { id: 'auction-2' }));
+
+  expect(subscriber).not.toHaveBeenCalled();
+});
+
 it('keeps a closed auction in the watchlist', async () => {
   const { fakeApi, realtime } = await renderApp();
   fakeApi.setResponse('GET /watchlist', buildPage([buildAuction()]));

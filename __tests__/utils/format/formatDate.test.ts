@@ -7,7 +7,7 @@ import {
   formatTime,
 } from '../../../src/utils/format/formatDate';
 
-const NOW = Date.parse('2027-01-09T16:12:00+05:30');
+const NOW_MS = Date.parse('2027-01-09T16:12:00+05:30');
 
 describe('formatTime', () => {
   it.each([
@@ -40,7 +40,7 @@ describe('formatDay', () => {
     ['2027-01-05T06:00:00Z', '5 Jan'],
     ['2026-12-05T06:00:00Z', '5 Dec 2026'],
   ])('formats %s as %s', (timestamp, expected) => {
-    expect(formatDay(timestamp, NOW)).toBe(expected);
+    expect(formatDay(timestamp, NOW_MS)).toBe(expected);
   });
 });
 
@@ -49,7 +49,7 @@ describe('formatDateTime', () => {
     ['2027-01-09T10:28:00Z', 'Today, 3:58 pm'],
     ['2027-01-12T12:30:00Z', '12 Jan, 6:00 pm'],
   ])('formats %s as %s', (timestamp, expected) => {
-    expect(formatDateTime(timestamp, NOW)).toBe(expected);
+    expect(formatDateTime(timestamp, NOW_MS)).toBe(expected);
   });
 });
 
@@ -58,6 +58,6 @@ describe('formatInlineDateTime', () => {
     ['2027-01-09T10:28:00Z', 'today, 3:58 pm'],
     ['2027-01-12T12:30:00Z', '12 Jan, 6:00 pm'],
   ])('formats %s as %s', (timestamp, expected) => {
-    expect(formatInlineDateTime(timestamp, NOW)).toBe(expected);
+    expect(formatInlineDateTime(timestamp, NOW_MS)).toBe(expected);
   });
 });

@@ -4,23 +4,23 @@ import {
   formatRelativeTime,
 } from '../../../src/utils/format/formatDuration';
 
-const NOW = Date.parse('2027-01-09T16:12:00+05:30');
-const SECOND = 1000;
-const MINUTE = 60 * SECOND;
-const HOUR = 60 * MINUTE;
-const DAY = 24 * HOUR;
+const NOW_MS = Date.parse('2027-01-09T16:12:00+05:30');
+const SECOND_MS = 1000;
+const MINUTE_MS = 60 * SECOND_MS;
+const HOUR_MS = 60 * MINUTE_MS;
+const DAY_MS = 24 * HOUR_MS;
 
 describe('formatCountdown', () => {
   it.each([
-    [-SECOND, '00:00'],
+    [-SECOND_MS, '00:00'],
     [0, '00:00'],
     [1, '00:01'],
-    [102 * SECOND, '01:42'],
-    [HOUR - SECOND, '59:59'],
-    [HOUR - 1, '1h 0m'],
-    [2 * HOUR + 14 * MINUTE, '2h 14m'],
-    [3 * DAY + 4 * HOUR, '3d 4h'],
-    [45 * DAY, '45d 0h'],
+    [102 * SECOND_MS, '01:42'],
+    [HOUR_MS - SECOND_MS, '59:59'],
+    [HOUR_MS - 1, '1h 0m'],
+    [2 * HOUR_MS + 14 * MINUTE_MS, '2h 14m'],
+    [3 * DAY_MS + 4 * HOUR_MS, '3d 4h'],
+    [45 * DAY_MS, '45d 0h'],
   ])('formats %d ms as %s', (remainingMs, expected) => {
     expect(formatCountdown(remainingMs)).toBe(expected);
   });
@@ -28,25 +28,25 @@ describe('formatCountdown', () => {
 
 describe('formatRelativeTime', () => {
   it.each([
-    [-MINUTE, 'Just now'],
-    [4 * SECOND, 'Just now'],
-    [18 * SECOND, '18 s ago'],
-    [MINUTE, '1 min ago'],
-    [2 * HOUR, '2 h ago'],
-    [DAY, 'Yesterday'],
-    [4 * DAY, '5 Jan'],
+    [-MINUTE_MS, 'Just now'],
+    [4 * SECOND_MS, 'Just now'],
+    [18 * SECOND_MS, '18 s ago'],
+    [MINUTE_MS, '1 min ago'],
+    [2 * HOUR_MS, '2 h ago'],
+    [DAY_MS, 'Yesterday'],
+    [4 * DAY_MS, '5 Jan'],
   ])('formats an age of %d ms as %s', (elapsedMs, expected) => {
-    expect(formatRelativeTime(NOW - elapsedMs, NOW)).toBe(expected);
+    expect(formatRelativeTime(NOW_MS - elapsedMs, NOW_MS)).toBe(expected);
   });
 });
 
 describe('formatAge', () => {
   it.each([
-    [59 * SECOND, 'Now'],
-    [14 * MINUTE, '14m'],
-    [3 * HOUR - 1, '2h'],
-    [45 * DAY, '45d'],
+    [59 * SECOND_MS, 'Now'],
+    [14 * MINUTE_MS, '14m'],
+    [3 * HOUR_MS - 1, '2h'],
+    [45 * DAY_MS, '45d'],
   ])('formats an age of %d ms as %s', (elapsedMs, expected) => {
-    expect(formatAge(NOW - elapsedMs, NOW)).toBe(expected);
+    expect(formatAge(NOW_MS - elapsedMs, NOW_MS)).toBe(expected);
   });
 });

@@ -15,13 +15,6 @@ import { Text } from '../ui/Text';
 import { ClosingTimeRow } from './ClosingTimeRow';
 import { PriceRange } from './PriceRange';
 
-const BID_LABEL_KEYS = {
-  scheduled: 'highestBid',
-  live: 'highestBid',
-  closed: 'winningBid',
-  cancelled: 'lastBid',
-} as const;
-
 interface PriceCardProps {
   auction: AuctionDetail;
 }
@@ -29,9 +22,8 @@ interface PriceCardProps {
 export function PriceCard({ auction }: PriceCardProps): ReactElement {
   const { t } = useTranslation('auctionDetail', { keyPrefix: 'price' });
   const { status, highestBid, bidCount } = auction;
-  const priceLabel = t(
-    highestBid === null ? 'basePrice' : BID_LABEL_KEYS[status],
-  );
+  const bidLabelKey = status === 'closed' ? 'winningBid' : 'highestBid';
+  const priceLabel = t(highestBid === null ? 'basePrice' : bidLabelKey);
 
   return (
     <Card gap="md">

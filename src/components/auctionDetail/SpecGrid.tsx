@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { VehicleDetail } from '../../services/generatedApi';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { groupDigits } from '../../utils/format/formatNumber';
+import { formatFuelType } from '../../utils/format/formatVehicle';
 import { Icon, type IconName } from '../ui/Icon';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
@@ -14,7 +15,7 @@ interface SpecGridProps {
 }
 
 export function SpecGrid({ vehicle }: SpecGridProps): ReactElement {
-  const { t } = useTranslation(['auctionDetail', 'listing']);
+  const { t } = useTranslation('auctionDetail');
 
   return (
     <Row gap="sm" align="stretch" wrap>
@@ -31,7 +32,7 @@ export function SpecGrid({ vehicle }: SpecGridProps): ReactElement {
       <SpecTile
         icon="gas-station-outline"
         label={t('specs.fuel')}
-        value={t(`listing:vehicle.fuelTypes.${vehicle.fuelType}`)}
+        value={formatFuelType(vehicle.fuelType)}
       />
       <SpecTile
         icon="account-outline"

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { MAXIMUM_NAME_LENGTH } from '../../config/textLimits';
 import { useCurrentPartner } from '../../hooks/useCurrentPartner';
 import { sizes, spacing } from '../../theme/tokens';
 import { ActiveFilterChips } from '../filters/ActiveFilterChips';
@@ -15,8 +16,6 @@ import { SearchField } from '../ui/SearchField';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { TabHeader } from '../ui/TabHeader';
 import type { AuctionSearch } from './useAuctionSearch';
-
-const MAXIMUM_SEARCH_LENGTH = 80;
 
 interface AuctionsHeaderProps {
   search: AuctionSearch;
@@ -45,7 +44,7 @@ export function AuctionsHeader({
           clearLabel={t('search.clear')}
           value={search.text}
           onChangeText={search.setText}
-          maxLength={MAXIMUM_SEARCH_LENGTH}
+          maxLength={MAXIMUM_NAME_LENGTH}
           filterButton={{
             label: t('filters.open', { count: activeCount }),
             activeCount,

@@ -5,9 +5,8 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { useCurrentPartner } from '../../hooks/useCurrentPartner';
 import { useAppDispatch } from '../../hooks/useStore';
 import { api } from '../../services/api';
-import { getErrorMessage } from '../../services/apiError';
 import type { AuctionSummary } from '../../services/generatedApi';
-import { toastShown } from '../../store/ui/toastsSlice';
+import { errorToastShown } from '../../store/ui/toastsSlice';
 import { useTheme } from '../../theme/useTheme';
 import { IconButton } from '../ui/IconButton';
 
@@ -35,14 +34,7 @@ export function WatchButton({
     const sendRequest = isWatched ? unwatchAuction : watchAuction;
     const { error } = await sendRequest({ auctionId: id });
     if (error) {
-      dispatch(
-        toastShown({
-          id: 'watch-failed',
-          tone: 'negative',
-          title: t('watch.failed'),
-          message: getErrorMessage(error),
-        }),
-      );
+      dispatch(errorToastShown(t('watch.failed'), error));
     }
   }
 

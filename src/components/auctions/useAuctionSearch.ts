@@ -1,7 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 
-import { useDebouncedValue } from '../../hooks/forms/useDebouncedValue';
+import { useDebouncedSearch } from '../../hooks/forms/useDebouncedSearch';
 import type { AuctionSegment, TabScreenProps } from '../../navigation/types';
 import type { ListAuctionsApiArg } from '../../services/generatedApi';
 import {
@@ -30,10 +30,7 @@ export function useAuctionSearch(): AuctionSearch {
   const segment = route.params?.segment ?? 'live';
   const [text, setText] = useState('');
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
-  const debouncedText = useDebouncedValue(text.trim());
-  // An emptied field takes effect without the debounce delay.
-  const search =
-    text === '' || debouncedText === '' ? undefined : debouncedText;
+  const search = useDebouncedSearch(text);
   const queryArguments = useMemo(
     () => ({ status: segment, search, ...filters }),
     [segment, search, filters],

@@ -2,9 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch } from '../../hooks/useStore';
-import { getErrorMessage } from '../../services/apiError';
 import type { PartnerProfile } from '../../services/generatedApi';
-import { toastShown } from '../../store/ui/toastsSlice';
+import { errorToastShown, toastShown } from '../../store/ui/toastsSlice';
 import { Button } from '../ui/Button';
 
 interface RefreshStatusButtonProps {
@@ -28,13 +27,7 @@ export function RefreshStatusButton({
         dispatch(toastShown({ tone: 'brand', title: t('unchanged') }));
       }
     } catch (error) {
-      dispatch(
-        toastShown({
-          tone: 'negative',
-          title: t('refreshFailed'),
-          message: getErrorMessage(error),
-        }),
-      );
+      dispatch(errorToastShown(t('refreshFailed'), error));
     }
     setIsRefreshing(false);
   }

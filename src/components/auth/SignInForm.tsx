@@ -2,18 +2,15 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { useFormSubmission } from '../../hooks/forms/useFormSubmission';
 import { api } from '../../services/api';
 import { getResponseError } from '../../services/apiError';
-import { emailSchema } from '../../utils/schemas/emailSchema';
+import { emailFormSchema } from '../../utils/schemas/emailSchema';
 import { ErrorBanner } from '../common/ErrorBanner';
 import { Button } from '../ui/Button';
 import { Column } from '../ui/Column';
 import { EmailField } from './EmailField';
-
-const signInSchema = z.object({ email: emailSchema });
 
 interface SignInFormProps {
   onCodeSent: (email: string) => void;
@@ -23,7 +20,7 @@ export function SignInForm({ onCodeSent }: SignInFormProps): ReactElement {
   const { t } = useTranslation('auth');
   const [requestCode] = api.useRequestCodeMutation();
   const form = useForm({
-    resolver: zodResolver(signInSchema),
+    resolver: zodResolver(emailFormSchema),
     defaultValues: { email: '' },
   });
   const { submitForm, isSubmitting, submitError } = useFormSubmission(

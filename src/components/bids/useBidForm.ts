@@ -12,6 +12,8 @@ import {
   type BidOffer,
 } from './bidOffer';
 
+const amountSchema = createAmountSchema();
+
 export interface BidForm {
   mode: BidMode;
   amountText: string;
@@ -40,16 +42,17 @@ export function useBidForm(
   const parsedAmount = parseAmount(input.text);
   const amount = parsedAmount.status === 'valid' ? parsedAmount.value : null;
   const minimumAmount = getMinimumAmount(auction, mode);
-  const validation = createAmountSchema({ minimum: 0 })
-    .refine(
-      value => value >= minimumAmount,
-      t('amount.tooLow', { amount: formatRupees(minimumAmount) }),
-    )
-    .safeParse(input.text);
+  const error = findAmountError();
+
+  function findAmountError(): string | undefined {
+    return amount !== null && amount < minimumAmount
+      ? t('amount.tooLow', { amount: formatRupees(minimumAmount) })
+      : amountSchema.safeParse(input.text).error?.issues[0]?.message;
+  }
 
   function validateOffer(): BidOffer | null {
     setInput({ ...input, isTyping: false });
-    return validation.success ? { mode, amount: validation.data } : null;
+    return amount !== null && error === undefined ? { mode, amount } : null;
   }
 
   return {
@@ -57,7 +60,7 @@ export function useBidForm(
     amountText: input.text,
     amount,
     minimumAmount,
-    error: input.isTyping ? undefined : validation.error?.issues[0]?.message,
+    error: input.isTyping ? undefined : error,
     setMode,
     setAmountText: text => setInput({ text, isTyping: true }),
     setAmount: value => setInput({ text: groupDigits(value), isTyping: false }),

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { MEDIA_KINDS } from '../../services/vehicleEnums';
 import { sizes, spacing } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { Column } from '../ui/Column';
@@ -11,8 +12,6 @@ import { Text } from '../ui/Text';
 import { LastCaptureThumbnail } from './LastCaptureThumbnail';
 import { ShutterButton } from './ShutterButton';
 import type { CameraSession } from './useCameraSession';
-
-const MODES = ['photo', 'video'] as const;
 
 interface CameraControlsProps {
   session: CameraSession;
@@ -28,7 +27,7 @@ export function CameraControls({
   const { t } = useTranslation('camera');
   const { mode, isRecording } = session;
   const canCapture = session.isReady && !session.isCapturing && !isLimitReached;
-  const modeOptions = MODES.map(value => ({
+  const modeOptions = MEDIA_KINDS.map(value => ({
     value,
     label: t(`${value}.mode`),
   }));

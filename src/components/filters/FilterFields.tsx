@@ -5,10 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { useCurrentPartner } from '../../hooks/useCurrentPartner';
 import type { AuctionSort } from '../../services/generatedApi';
 import { FUEL_TYPES } from '../../services/vehicleEnums';
+import { formatFuelType } from '../../utils/format/formatVehicle';
 import { Column } from '../ui/Column';
 import { Divider } from '../ui/Divider';
 import { SwitchRow } from '../ui/SwitchRow';
-import { formatFuelType, formatKilometreLimit } from './activeFilters';
+import { formatKilometreLimit } from './activeFilters';
 import { MultipleChoiceChips, SingleChoiceChips } from './ChoiceChips';
 import type { FilterControl } from './filterSchema';
 

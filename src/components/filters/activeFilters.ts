@@ -1,9 +1,9 @@
 import { i18n } from '../../locales/i18n';
-import type { FuelType } from '../../services/generatedApi';
 import {
   formatKilometres,
   formatRupees,
 } from '../../utils/format/formatNumber';
+import { formatFuelType } from '../../utils/format/formatVehicle';
 import { DEFAULT_FILTERS, type AuctionFilters } from './auctionFilters';
 
 const t = i18n.getFixedT(null, 'auctions', 'filters');
@@ -44,10 +44,6 @@ export function getActiveFilters(filters: AuctionFilters): ActiveFilter[] {
     },
   ];
   return candidates.filter(candidate => candidate !== false);
-}
-
-export function formatFuelType(fuelType: FuelType): string {
-  return i18n.t(`listing:vehicle.fuelTypes.${fuelType}`);
 }
 
 export function formatKilometreLimit(limit: number | null): string {

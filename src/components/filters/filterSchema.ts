@@ -4,25 +4,22 @@ import { z } from 'zod';
 import { i18n } from '../../locales/i18n';
 import type { AuctionSort, FuelType } from '../../services/generatedApi';
 import { formatRupees, groupDigits } from '../../utils/format/formatNumber';
-import { normalizeDigits } from '../../utils/input/normalizeInput';
 import { createAmountSchema } from '../../utils/schemas/amountSchema';
+import {
+  allowBlank,
+  createIntegerSchema,
+} from '../../utils/schemas/fieldSchemas';
 import type { AuctionFilters } from './auctionFilters';
+
+/** Wide bounds that only reject a typing error, such as a two-digit year. */
+const MINIMUM_YEAR = 1900;
+const MAXIMUM_YEAR = 2099;
 
 const t = i18n.getFixedT(null, 'auctions', 'filters');
 
-/** An empty range field means no bound. */
-const blankAsNullSchema = z
-  .string()
-  .transform(text => normalizeDigits(text).trim() || null);
-const priceSchema = blankAsNullSchema.pipe(
-  createAmountSchema({ minimum: 0 }).nullable(),
-);
-const yearSchema = blankAsNullSchema.pipe(
-  z
-    .string()
-    .regex(/^(19|20)\d\d$/, t('year.invalid'))
-    .transform(Number)
-    .nullable(),
+const priceSchema = allowBlank(createAmountSchema({ minimum: 0 }));
+const yearSchema = allowBlank(
+  createIntegerSchema(MINIMUM_YEAR, MAXIMUM_YEAR, t('year.invalid')),
 );
 
 export const filterSchema = z

@@ -4,7 +4,7 @@ import type {
   Inspection,
   VehiclePart,
 } from '../../services/generatedApi';
-import { VEHICLE_PARTS } from '../../services/listing/inspectionForm';
+import { VEHICLE_PARTS } from '../../services/vehicleEnums';
 
 const t = i18n.getFixedT(null, 'inspection');
 

@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MAXIMUM_NOTE_LENGTH } from '../../config/textLimits';
 import { useAppDispatch } from '../../hooks/useStore';
 import { api } from '../../services/api';
 import { getErrorMessage } from '../../services/apiError';
 import type { Listing } from '../../services/generatedApi';
 import { toastShown } from '../../store/ui/toastsSlice';
 import { formatVehicleName } from '../../utils/format/formatVehicle';
-import { MAXIMUM_NOTE_LENGTH } from '../../utils/schemas/fieldSchemas';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { TextField } from '../ui/TextField';
 

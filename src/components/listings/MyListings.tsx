@@ -1,16 +1,13 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { useDebouncedValue } from '../../hooks/forms/useDebouncedValue';
+import { useDebouncedSearch } from '../../hooks/forms/useDebouncedSearch';
 import { usePollingOptions } from '../../hooks/queries/usePollingOptions';
 import { api } from '../../services/api';
 import type { AuctionStatus, Listing } from '../../services/generatedApi';
 import { getUniqueItems } from '../../services/queryResult';
-import { sizes, spacing } from '../../theme/tokens';
 import { PagedList } from '../common/PagedList';
-import { Chip } from '../ui/Chip';
-import { ChipGroup } from '../ui/ChipGroup';
+import { QueueChips } from '../queues/QueueChips';
 import { Column } from '../ui/Column';
 import { CancelAuctionDialog } from './CancelAuctionDialog';
 import { ListingCard } from './ListingCard';
@@ -26,9 +23,9 @@ export function MyListings(): ReactElement {
   const [status, setStatus] = useState<AuctionStatus>('live');
   const [searchText, setSearchText] = useState('');
   const [allOperators, setAllOperators] = useState(false);
-  const search = useDebouncedValue(searchText.trim());
+  const search = useDebouncedSearch(searchText);
   const query = api.useListingsInfiniteQuery(
-    { status, search: search || undefined, allOperators },
+    { status, search, allOperators },
     usePollingOptions(),
   );
 
@@ -48,18 +45,15 @@ export function MyListings(): ReactElement {
 
   return (
     <Column flex={1}>
-      <View style={styles.statuses}>
-        <ChipGroup label={t('list.statusFilter')} layout="scroll">
-          {STATUSES.map(option => (
-            <Chip
-              key={option}
-              label={t(`list.statuses.${option}`)}
-              isSelected={option === status}
-              onPress={() => setStatus(option)}
-            />
-          ))}
-        </ChipGroup>
-      </View>
+      <QueueChips
+        label={t('list.statusFilter')}
+        options={STATUSES.map(value => ({
+          value,
+          label: t(`list.statuses.${value}`),
+        }))}
+        value={status}
+        onChange={setStatus}
+      />
       <PagedList
         key={status}
         query={query}
@@ -78,7 +72,7 @@ export function MyListings(): ReactElement {
         emptyState={
           <ListingsEmptyState
             status={status}
-            isSearching={search !== ''}
+            isSearching={search !== undefined}
             onClearSearch={() => setSearchText('')}
           />
         }
@@ -94,7 +88,3 @@ export function MyListings(): ReactElement {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  statuses: { paddingBottom: spacing.md, paddingHorizontal: sizes.gutter },
-});

@@ -4,8 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { useAppDispatch } from '../../hooks/useStore';
 import { api } from '../../services/api';
-import { getErrorMessage } from '../../services/apiError';
-import { toastShown } from '../../store/ui/toastsSlice';
+import { errorToastShown } from '../../store/ui/toastsSlice';
 import { sizes } from '../../theme/tokens';
 import { Column } from '../ui/Column';
 import { Row } from '../ui/Row';
@@ -27,13 +26,7 @@ export function UnreadSummary({
   async function handleMarkAllRead(): Promise<void> {
     const { error } = await markAllRead();
     if (error) {
-      dispatch(
-        toastShown({
-          tone: 'negative',
-          title: t('markAllReadFailed'),
-          message: getErrorMessage(error),
-        }),
-      );
+      dispatch(errorToastShown(t('markAllReadFailed'), error));
     }
   }
 

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDebouncedValue } from '../../hooks/forms/useDebouncedValue';
+import { useDebouncedSearch } from '../../hooks/forms/useDebouncedSearch';
 import { usePollingOptions } from '../../hooks/queries/usePollingOptions';
 import { api } from '../../services/api';
 import type {
@@ -33,9 +33,9 @@ export function PartnerQueue({
   const { t } = useTranslation(['operator', 'profile']);
   const [status, setStatus] = useState<PartnerStatus>('pending');
   const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim());
+  const search = useDebouncedSearch(searchText);
   const query = api.usePartnersInfiniteQuery(
-    { status, search: search || undefined },
+    { status, search },
     usePollingOptions(),
   );
   const { dialog, openDialog } = useQueueDialog<
@@ -73,7 +73,7 @@ export function PartnerQueue({
         emptyState={
           <PartnersEmptyState
             status={status}
-            isSearching={search !== ''}
+            isSearching={search !== undefined}
             onClearSearch={() => setSearchText('')}
           />
         }

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch } from '../../hooks/useStore';
 import { api } from '../../services/api';
-import { getErrorMessage, getResponseError } from '../../services/apiError';
+import { getResponseError } from '../../services/apiError';
 import type { PartnerProfile } from '../../services/generatedApi';
-import { toastShown } from '../../store/ui/toastsSlice';
+import { errorToastShown, toastShown } from '../../store/ui/toastsSlice';
 import type { ButtonProps } from '../ui/Button';
 import type { PartnerDialogAction } from './PartnerDialog';
 
@@ -64,11 +64,10 @@ function useApprovalButton(partner: PartnerProfile): ButtonProps {
     } catch (error) {
       const isConflict = getResponseError(error)?.code === 'conflict';
       dispatch(
-        toastShown({
-          tone: 'negative',
-          title: isConflict ? t('conflict') : t(`${action}.failure`),
-          message: getErrorMessage(error),
-        }),
+        errorToastShown(
+          isConflict ? t('conflict') : t(`${action}.failure`),
+          error,
+        ),
       );
     }
   }

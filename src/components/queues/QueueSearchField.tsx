@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { MAXIMUM_NAME_LENGTH } from '../../config/textLimits';
 import { spacing } from '../../theme/tokens';
-import { MAXIMUM_NAME_LENGTH } from '../../utils/schemas/fieldSchemas';
 import { SearchField } from '../ui/SearchField';
 
 interface QueueSearchFieldProps {

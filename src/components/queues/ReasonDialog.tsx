@@ -4,9 +4,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { MAXIMUM_NOTE_LENGTH } from '../../config/textLimits';
 import { i18n } from '../../locales/i18n';
 import type { ReasonRequest } from '../../services/generatedApi';
-import { MAXIMUM_NOTE_LENGTH } from '../../utils/schemas/fieldSchemas';
 import { FormTextField } from '../ui/FormTextField';
 import { FormDialog, type DialogTextProps } from './FormDialog';
 import type { DialogControlProps } from './useQueueDialog';

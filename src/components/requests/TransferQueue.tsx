@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDebouncedValue } from '../../hooks/forms/useDebouncedValue';
+import { useDebouncedSearch } from '../../hooks/forms/useDebouncedSearch';
 import { usePollingOptions } from '../../hooks/queries/usePollingOptions';
 import { api } from '../../services/api';
 import type { BankTransferItem } from '../../services/generatedApi';
@@ -23,9 +23,9 @@ export function TransferQueue({
   onSearchTextChange,
 }: TransferQueueProps): ReactElement {
   const { t } = useTranslation('requests', { keyPrefix: 'transfers' });
-  const search = useDebouncedValue(searchText.trim());
+  const search = useDebouncedSearch(searchText);
   const query = api.useBankTransfersInfiniteQuery(
-    { search: search || undefined },
+    { search },
     usePollingOptions(),
   );
   const { dialog, openDialog } = useQueueDialog<

@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useAppDispatch } from '../../hooks/useStore';
 import { api } from '../../services/api';
-import { getErrorMessage } from '../../services/apiError';
-import { toastShown } from '../../store/ui/toastsSlice';
+import { errorToastShown } from '../../store/ui/toastsSlice';
 import { Row } from '../ui/Row';
 import { Spinner } from '../ui/Spinner';
 import { TextLink } from '../ui/TextLink';
@@ -34,13 +33,7 @@ export function OpenCheckoutLink({
         navigation.navigate('Checkout', { topUpId, checkoutUrl });
       }
     } catch (error) {
-      dispatch(
-        toastShown({
-          tone: 'negative',
-          title: t('topUp.openCheckoutError'),
-          message: getErrorMessage(error),
-        }),
-      );
+      dispatch(errorToastShown(t('topUp.openCheckoutError'), error));
     }
     setIsLoading(false);
   }

@@ -28,8 +28,6 @@ interface AmountInputProps {
   trailing?: ReactNode;
   error?: string;
   hint?: string;
-  autoFocus?: boolean;
-  onBlur?: () => void;
   onSubmitEditing?: () => void;
   ref?: Ref<TextInput>;
 }

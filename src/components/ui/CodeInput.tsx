@@ -1,5 +1,5 @@
-import { useState, type ReactElement, type Ref } from 'react';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { normalizeCode } from '../../utils/input/normalizeInput';
@@ -17,10 +17,8 @@ interface CodeInputProps {
   value: string;
   /** Receives at most `CODE_LENGTH` ASCII digits. */
   onChangeText: (code: string) => void;
-  onSubmitEditing?: () => void;
   error?: string;
   autoFocus?: boolean;
-  ref?: Ref<TextInput>;
 }
 
 /** One transparent input covers the boxes, so paste and autofill get the whole code. */
@@ -29,7 +27,7 @@ export function CodeInput({
   value,
   onChangeText,
   error,
-  ...inputProps
+  autoFocus,
 }: CodeInputProps): ReactElement {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
@@ -64,7 +62,7 @@ export function CodeInput({
           inputMode="numeric"
           caretHidden
           style={[StyleSheet.absoluteFill, styles.input]}
-          {...inputProps}
+          autoFocus={autoFocus}
         />
       </View>
       <FieldMessage error={error} />

@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -7,7 +7,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { radii, spacing, type Tone } from '../../theme/tokens';
+import { radii, spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 
 const FADE_IN = { duration: 150 };
@@ -17,23 +17,19 @@ interface FlashOnChangeProps {
   value: string | number | null;
   /** The owner of `value`. A recycled list cell gets a new one and does not flash. */
   itemId: string;
-  tone?: Tone;
-  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 export function FlashOnChange({
   value,
   itemId,
-  tone = 'brand',
-  style,
   children,
 }: FlashOnChangeProps): ReactElement {
   const { tones } = useTheme();
   const previous = useRef({ itemId, value });
   const opacity = useSharedValue(0);
   const opacityStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  const fillStyle = { backgroundColor: tones[tone].background };
+  const fillStyle = { backgroundColor: tones.brand.background };
 
   useEffect(() => {
     if (previous.current.itemId !== itemId) {
@@ -47,7 +43,7 @@ export function FlashOnChange({
   }, [itemId, opacity, value]);
 
   return (
-    <View style={[styles.container, style]}>
+    <View style={styles.container}>
       <Animated.View
         testID="flash-tint"
         style={[styles.tint, fillStyle, opacityStyle]}

@@ -12,7 +12,6 @@ const ICON_COLOR_NAMES = {
   plain: 'textMuted',
   floating: 'onWhite',
   translucent: 'onFill',
-  overlay: 'onFill',
 } as const;
 
 interface IconButtonProps {
@@ -73,7 +72,6 @@ const useStyles = createThemedStyles(({ colors, radii, shadows, sizes }) => ({
   plain: { backgroundColor: colors.transparent },
   floating: { backgroundColor: colors.onFill, boxShadow: shadows.control },
   translucent: { backgroundColor: colors.onFillTint },
-  overlay: { backgroundColor: colors.mediaScrim },
   disabled: { opacity: 0.4 },
   badge: { position: 'absolute', top: -2, right: -2 },
 }));

@@ -20,7 +20,6 @@ interface SwitchRowProps {
   onValueChange: (value: boolean) => void;
   description?: string;
   icon?: IconName;
-  disabled?: boolean;
 }
 
 /** The whole row is the switch: one touch target and one screen-reader element. */
@@ -30,7 +29,6 @@ export function SwitchRow({
   onValueChange,
   description,
   icon,
-  disabled = false,
 }: SwitchRowProps): ReactElement {
   const styles = useStyles();
   const thumbStyle = useAnimatedStyle(() => ({
@@ -45,12 +43,9 @@ export function SwitchRow({
       aria-label={label}
       aria-checked={value}
       accessibilityHint={description}
-      disabled={disabled}
+
       onPress={() => onValueChange(!value)}
-      style={({ pressed }) => [
-        styles.row,
-        (pressed || disabled) && styles.dimmed,
-      ]}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       {icon && <Icon name={icon} size={22} />}
       <Column flex={1}>
@@ -78,7 +73,7 @@ const useStyles = createThemedStyles(theme => ({
     gap: theme.spacing.md,
     paddingVertical: theme.spacing.sm,
   },
-  dimmed: { opacity: 0.6 },
+  pressed: { opacity: 0.6 },
   track: {
     width: THUMB_SIZE + THUMB_OFFSET + 2 * TRACK_PADDING,
     padding: TRACK_PADDING,

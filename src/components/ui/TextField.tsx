@@ -17,7 +17,6 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
   icon?: IconName;
   prefix?: string;
-  suffix?: string;
   error?: string;
   hint?: string;
   ref?: Ref<TextInput>;
@@ -27,7 +26,6 @@ export function TextField({
   label,
   icon,
   prefix,
-  suffix,
   error,
   hint,
   ...inputProps
@@ -55,11 +53,6 @@ export function TextField({
           style={inputProps.multiline && styles.multiline}
           {...inputProps}
         />
-        {suffix ? (
-          <Text variant="bodyLarge" tone="muted">
-            {suffix}
-          </Text>
-        ) : null}
       </FieldFrame>
       <FieldMessage error={error} hint={hint} />
     </View>

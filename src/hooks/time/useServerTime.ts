@@ -1,8 +1,10 @@
 import { useCallback, useSyncExternalStore } from 'react';
 
 import { getTickTimeMs, subscribeToTicks } from '../../services/secondTimer';
-import { getMonotonicTimeMs } from '../../services/serverTime';
-import { selectServerOffsetMs } from '../../store/network/serverClockSlice';
+import {
+  getServerTimeMs,
+  selectServerOffsetMs,
+} from '../../store/network/serverClockSlice';
 import { selectIsAppActive } from '../../store/ui/appStateSlice';
 import { useAppSelector, useAppStore } from '../useStore';
 
@@ -10,11 +12,7 @@ import { useAppSelector, useAppStore } from '../useStore';
 export function useGetServerTime(): () => number {
   const store = useAppStore();
 
-  return useCallback(
-    () =>
-      Math.round(getMonotonicTimeMs() + selectServerOffsetMs(store.getState())),
-    [store],
-  );
+  return useCallback(() => getServerTimeMs(store.getState()), [store]);
 }
 
 /** Runs selectValue each second and renders only when its result changes. */

@@ -3,7 +3,6 @@ export const auctionDetail = {
   price: {
     highestBid: 'Highest bid',
     winningBid: 'Winning bid',
-    lastBid: 'Last bid',
     basePrice: 'Base price',
     marketValue: 'Market value',
     bidCount_zero: 'No bids',

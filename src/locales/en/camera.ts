@@ -4,7 +4,6 @@ export const camera = {
   done: 'Done',
   starting: 'Starting the camera',
   stopRecording: 'Stop recording',
-  recordingProgress: 'Recording',
   photo: {
     mode: 'Photo',
     capture: 'Take photo',

@@ -24,6 +24,7 @@ export const common = {
       'We could not reach MotoBoli. Check your connection and try again.',
     unexpected: 'Something went wrong. Please try again.',
     nameLength: 'Enter 2 to 80 characters',
+    tooLong: 'Use at most {{maximumLength}} characters',
   },
   query: {
     loading: 'Loading',

@@ -1,5 +1,11 @@
 export const format = {
   kilometres: '{{distance}} km',
+  fuelTypes: {
+    petrol: 'Petrol',
+    electric: 'Electric',
+    cng: 'CNG',
+    other: 'Other',
+  },
   /** Moment format strings. */
   patterns: {
     time: 'h:mm a',

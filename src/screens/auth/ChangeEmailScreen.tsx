@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { EmailField } from '../../components/auth/EmailField';
 import { FormHeading } from '../../components/auth/FormHeading';
@@ -17,9 +16,7 @@ import { useFormSubmission } from '../../hooks/forms/useFormSubmission';
 import { useCurrentPartner } from '../../hooks/useCurrentPartner';
 import type { RootScreenProps } from '../../navigation/types';
 import { api } from '../../services/api';
-import { emailSchema } from '../../utils/schemas/emailSchema';
-
-const emailChangeSchema = z.object({ email: emailSchema });
+import { emailFormSchema } from '../../utils/schemas/emailSchema';
 
 export function ChangeEmailScreen({
   navigation,
@@ -29,7 +26,7 @@ export function ChangeEmailScreen({
   const { recordCodeSent } = useConfirmationCode();
   const [changeEmail] = api.useChangeEmailMutation();
   const form = useForm({
-    resolver: zodResolver(emailChangeSchema),
+    resolver: zodResolver(emailFormSchema),
     defaultValues: { email },
   });
   const { submitForm, isSubmitting, submitError } = useFormSubmission(

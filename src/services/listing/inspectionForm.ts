@@ -1,12 +1,9 @@
 import { z } from 'zod';
 
+import { MAXIMUM_NOTE_LENGTH } from '../../config/textLimits';
 import { groupDigits } from '../../utils/format/formatNumber';
 import { createAmountSchema } from '../../utils/schemas/amountSchema';
-import {
-  allowBlank,
-  createTextSchema,
-  MAXIMUM_NOTE_LENGTH,
-} from '../../utils/schemas/fieldSchemas';
+import { allowBlank, createTextSchema } from '../../utils/schemas/fieldSchemas';
 import type {
   Grade,
   Inspection,
@@ -15,15 +12,7 @@ import type {
   RcStatus,
   VehiclePart,
 } from '../generatedApi';
-
-export const VEHICLE_PARTS: VehiclePart[] = [
-  'engine',
-  'body',
-  'tyres',
-  'brakes',
-  'suspension',
-  'electricals',
-];
+import { VEHICLE_PARTS } from '../vehicleEnums';
 
 /** Null or blank text means that the item was not checked. */
 export const inspectionSchema = z.object({
@@ -87,13 +76,13 @@ export function countCheckedItems({
   challanAmount,
   ...choices
 }: InspectionValues): { checkedCount: number; itemCount: number } {
-  const answers = [
+  const results = [
     ...parts.map(({ grade }) => grade),
     ...Object.values(choices),
     challanAmount.trim() || null,
   ];
   return {
-    checkedCount: answers.filter(answer => answer !== null).length,
-    itemCount: answers.length,
+    checkedCount: results.filter(result => result !== null).length,
+    itemCount: results.length,
   };
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { MAXIMUM_NAME_LENGTH } from '../../config/textLimits';
 import { i18n } from '../../locales/i18n';
 import { toIndianTime } from '../../utils/format/formatDate';
 import { groupDigits } from '../../utils/format/formatNumber';
@@ -8,7 +9,6 @@ import {
   allowBlank,
   createIntegerSchema,
   createTextSchema,
-  MAXIMUM_NAME_LENGTH,
 } from '../../utils/schemas/fieldSchemas';
 import { nameSchema } from '../../utils/schemas/nameSchema';
 import type {

@@ -14,9 +14,8 @@ import {
 } from '../../services/listing/listingDraft';
 import { toTermsRequest, type Terms } from '../../services/listing/termsForm';
 import { createVehicleSchema } from '../../services/listing/vehicleForm';
-import { getMonotonicTimeMs } from '../../services/serverTime';
-import { selectServerOffsetMs } from '../network/serverClockSlice';
-import type { AppThunk, RootState } from '../types';
+import { getServerTimeMs } from '../network/serverClockSlice';
+import type { AppThunk } from '../types';
 import { selectNewDraft } from './listingDraftsSlice';
 
 /** Resolves to the id of the draft's vehicle, which it creates if there is none. */
@@ -132,8 +131,4 @@ function createAuction(
     dispatch(
       api.endpoints.createAuction.initiate({ auctionCreateRequest }),
     ).unwrap();
-}
-
-function getServerTimeMs(state: RootState): number {
-  return Math.round(getMonotonicTimeMs() + selectServerOffsetMs(state));
 }

@@ -20,7 +20,7 @@ export interface Upload {
   status: 'queued' | 'uploading' | 'failed';
   /** From 0 to 1. At 1 the server is processing the file. */
   progress: number;
-  /** The server's reason for refusing the file. Null after a network failure. */
+  /** The server's reason for rejecting the file. Null after a network failure. */
   errorMessage: string | null;
 }
 

@@ -6,8 +6,7 @@ import type {
 } from '../../services/generatedApi';
 import { openRealtimeConnection } from '../../services/realtimeConnection';
 import {
-  getDeferredEventTags,
-  getImmediateEventTags,
+  getAuctionEventTags,
   getNotificationTags,
 } from '../../services/realtimeTags';
 import { createTagBatcher } from '../../services/tagBatcher';
@@ -29,7 +28,7 @@ export function connectRealtime(): AppThunk<(() => void) | undefined> {
     function handleEvent(event: RealtimeEvent): void {
       if (event.type === 'auction') {
         dispatch(applyAuctionEvent(event));
-        deferInvalidation(getDeferredEventTags(event));
+        deferInvalidation(getAuctionEventTags(event));
       } else if (event.type === 'notification') {
         dispatch(applyNotification(event.notification));
       } else if (event.type === 'resync') {
@@ -49,10 +48,15 @@ export function connectRealtime(): AppThunk<(() => void) | undefined> {
   };
 }
 
-function applyAuctionEvent(event: AuctionEvent): AppThunk {
+function applyAuctionEvent({ change, auction }: AuctionEvent): AppThunk {
   return dispatch => {
-    dispatch(updateCachedAuction(event.auction));
-    dispatch(api.util.invalidateTags(getImmediateEventTags(event)));
+    dispatch(updateCachedAuction(auction));
+    // Any other change also sets fields that the event lacks, such as cancellationReason.
+    if (change !== 'bid' && change !== 'opened') {
+      dispatch(
+        api.util.invalidateTags([{ type: 'AuctionDetail', id: auction.id }]),
+      );
+    }
   };
 }
 

@@ -1,7 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { responseReceived } from '../../services/requestActions';
-import { getDeviceClockOffsetMs } from '../../services/serverTime';
+import {
+  getDeviceClockOffsetMs,
+  getMonotonicTimeMs,
+} from '../../services/serverTime';
+import type { RootState } from '../types';
 
 export const serverClockSlice = createSlice({
   name: 'serverClock',
@@ -29,3 +33,8 @@ export const serverClockSlice = createSlice({
 
 export const { deviceSlept } = serverClockSlice.actions;
 export const { selectServerOffsetMs } = serverClockSlice.selectors;
+
+/** Not a selector: the result changes while state stays the same. */
+export function getServerTimeMs(state: RootState): number {
+  return Math.round(getMonotonicTimeMs() + selectServerOffsetMs(state));
+}

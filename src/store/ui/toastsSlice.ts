@@ -1,5 +1,6 @@
 import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
 
+import { getErrorMessage } from '../../services/apiError';
 import type { NotificationItem } from '../../services/generatedApi';
 import type { Tone } from '../../theme/tokens';
 import { sessionEnded } from '../session/authSlice';
@@ -39,3 +40,16 @@ export const toastsSlice = createSlice({
 
 export const { toastShown, toastDismissed } = toastsSlice.actions;
 export const { selectToasts } = toastsSlice.selectors;
+
+/** A repeated failure replaces its earlier toast. */
+export function errorToastShown(
+  title: string,
+  error: unknown,
+): PayloadAction<ToastItem> {
+  return toastShown({
+    id: title,
+    tone: 'negative',
+    title,
+    message: getErrorMessage(error),
+  });
+}

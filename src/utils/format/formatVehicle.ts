@@ -1,3 +1,5 @@
+import type { format } from '../../locales/en/format';
+import { i18n } from '../../locales/i18n';
 import { formatKilometres } from './formatNumber';
 
 /** "Royal Enfield Classic 350" */
@@ -19,4 +21,10 @@ export function formatVehicleSummary(vehicle: {
     formatKilometres(vehicle.kilometres),
     vehicle.city,
   ].join(' · ');
+}
+
+export function formatFuelType(
+  fuelType: keyof typeof format.fuelTypes,
+): string {
+  return i18n.t(`format:fuelTypes.${fuelType}`);
 }

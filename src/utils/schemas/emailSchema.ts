@@ -7,3 +7,5 @@ export const emailSchema = z
   .string()
   .transform(normalizeEmail)
   .pipe(z.email({ error: () => i18n.t('auth:email.invalid') }));
+
+export const emailFormSchema = z.object({ email: emailSchema });

@@ -4,16 +4,14 @@ import { i18n } from '../../locales/i18n';
 import { normalizeDigits } from '../input/normalizeInput';
 import { countCodePoints } from '../text';
 
-export const MAXIMUM_NAME_LENGTH = 80;
-export const MAXIMUM_NOTE_LENGTH = 300;
-
-export function createTextSchema(maximumLength: number): z.ZodString {
+export function createTextSchema(
+  maximumLength: number,
+  error: string = i18n.t('errors.tooLong', { maximumLength }),
+): z.ZodString {
   return z
     .string()
     .trim()
-    .refine(text => countCodePoints(text) <= maximumLength, {
-      error: () => i18n.t('listing:errors.tooLong', { maximumLength }),
-    });
+    .refine(text => countCodePoints(text) <= maximumLength, { error });
 }
 
 export function createIntegerSchema(

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
+import { MAXIMUM_NAME_LENGTH } from '../../config/textLimits';
 import { i18n } from '../../locales/i18n';
 import { countCodePoints } from '../text';
 
 const MINIMUM_NAME_LENGTH = 2;
-const MAXIMUM_NAME_LENGTH = 80;
 
 export const nameSchema = z
   .string()

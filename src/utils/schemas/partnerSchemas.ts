@@ -1,12 +1,11 @@
 import { z } from 'zod';
 
+import { MAXIMUM_NAME_LENGTH } from '../../config/textLimits';
 import { i18n } from '../../locales/i18n';
 import { normalizePhone } from '../input/normalizeInput';
-import { countCodePoints } from '../text';
 import { emailSchema } from './emailSchema';
+import { allowBlank, createTextSchema } from './fieldSchemas';
 import { nameSchema } from './nameSchema';
-
-const MAXIMUM_LICENCE_LENGTH = 80;
 
 const t = i18n.getFixedT(null, 'auth', 'details');
 
@@ -15,13 +14,12 @@ const phoneSchema = z
   .transform(normalizePhone)
   .pipe(z.string().regex(/^\d{10}$/, { error: () => t('invalidPhone') }));
 
-const licenceSchema = z
-  .string()
-  .trim()
-  .refine(text => countCodePoints(text) <= MAXIMUM_LICENCE_LENGTH, {
-    error: () => t('invalidLicence', { maximum: MAXIMUM_LICENCE_LENGTH }),
-  })
-  .transform(text => text || null);
+const licenceSchema = allowBlank(
+  createTextSchema(
+    MAXIMUM_NAME_LENGTH,
+    t('invalidLicence', { maximum: MAXIMUM_NAME_LENGTH }),
+  ),
+);
 
 export const partnerDetailsSchema = z.object({
   fullName: nameSchema,

@@ -2,19 +2,16 @@ import { z } from 'zod';
 
 import { i18n } from '../../locales/i18n';
 import { normalizeIdentifier } from '../input/normalizeInput';
+import { allowBlank } from './fieldSchemas';
 
 const UTR_PATTERN = /^[A-Z\d]{12,22}$/;
-
-const errorOptions = { error: () => i18n.t('requests:utr.invalid') };
 
 /** A Unique Transaction Reference: the bank's identifier for one transfer. */
 export const utrSchema = z
   .string()
   .transform(normalizeIdentifier)
-  .refine(utr => UTR_PATTERN.test(utr), errorOptions);
+  .refine(utr => UTR_PATTERN.test(utr), {
+    error: () => i18n.t('requests:utr.invalid'),
+  });
 
-/** Converts a blank field to null. */
-export const optionalUtrSchema = z
-  .string()
-  .transform(text => normalizeIdentifier(text) || null)
-  .refine(utr => utr === null || UTR_PATTERN.test(utr), errorOptions);
+export const optionalUtrSchema = allowBlank(utrSchema);

@@ -3,10 +3,8 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import {
-  inspectionSchema,
-  VEHICLE_PARTS,
-} from '../../../services/listing/inspectionForm';
+import { inspectionSchema } from '../../../services/listing/inspectionForm';
+import { VEHICLE_PARTS } from '../../../services/vehicleEnums';
 import { ErrorBanner } from '../../common/ErrorBanner';
 import { Card } from '../../ui/Card';
 import { SectionHeader } from '../../ui/SectionHeader';

@@ -2,12 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { MAXIMUM_NOTE_LENGTH } from '../../../config/textLimits';
 import type { Grade, MediaItem } from '../../../services/generatedApi';
 import type {
   InspectionValues,
   ParsedInspection,
 } from '../../../services/listing/inspectionForm';
-import { MAXIMUM_NOTE_LENGTH } from '../../../utils/schemas/fieldSchemas';
 import { Divider } from '../../ui/Divider';
 import { FormTextField } from '../../ui/FormTextField';
 import { TextLink } from '../../ui/TextLink';

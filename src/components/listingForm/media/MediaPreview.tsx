@@ -5,7 +5,7 @@ import { useDevice } from '../../../device/DeviceContext';
 import { useMediaUrl } from '../../../hooks/useMediaUrl';
 import type { MediaItem } from '../../../services/generatedApi';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
-import { RemoteImage } from '../../ui/RemoteImage';
+import { MediaImage } from '../../media/MediaImage';
 
 interface MediaPreviewProps {
   item: MediaItem;
@@ -17,7 +17,6 @@ export function MediaPreview({ item, label }: MediaPreviewProps): ReactElement {
   const styles = useStyles();
   const { VideoPlayer } = useDevice();
   const fileUrl = useMediaUrl(item.url);
-  const posterUrl = useMediaUrl(item.thumbUrl);
   const [hasPlaybackFailed, setHasPlaybackFailed] = useState(false);
 
   return (
@@ -30,8 +29,8 @@ export function MediaPreview({ item, label }: MediaPreviewProps): ReactElement {
           style={StyleSheet.absoluteFill}
         />
       ) : (
-        <RemoteImage
-          uri={hasPlaybackFailed ? posterUrl : fileUrl}
+        <MediaImage
+          path={hasPlaybackFailed ? item.thumbUrl : item.url}
           label={label}
           resizeMode="contain"
           style={StyleSheet.absoluteFill}

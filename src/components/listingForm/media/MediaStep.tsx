@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch } from '../../../hooks/useStore';
 import type { MediaKind } from '../../../services/generatedApi';
+import { MEDIA_KINDS } from '../../../services/vehicleEnums';
 import { uploadQueued } from '../../../store/listing/uploadsSlice';
 import { CameraModal } from '../../camera/CameraModal';
 import { ErrorBanner } from '../../common/ErrorBanner';
 import { Banner } from '../../ui/Banner';
 import { StepLayout, type StepProps } from '../StepLayout';
 import { MediaSection } from './MediaSection';
-
-const MEDIA_KINDS: MediaKind[] = ['photo', 'video'];
 
 export function MediaStep({
   draft,

@@ -15,7 +15,7 @@ interface UploadFailuresProps {
   getName: (uploadIndex: number) => string;
 }
 
-/** One banner for all network failures, and one for each file that the server refused. */
+/** One banner for all network failures, and one for each file that the server rejected. */
 export function UploadFailures({
   kind,
   uploads,
@@ -49,7 +49,7 @@ export function UploadFailures({
             <Banner
               key={id}
               tone="negative"
-              title={t('media.refused', { name: getName(index) })}
+              title={t('media.rejected', { name: getName(index) })}
               message={errorMessage}
             />
           ),

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { VehicleCreateRequest } from '../../../services/generatedApi';
 import type { VehicleValues } from '../../../services/listing/vehicleForm';
 import { FUEL_TYPES } from '../../../services/vehicleEnums';
+import { formatFuelType } from '../../../utils/format/formatVehicle';
 import { FieldPair } from '../../ui/FieldPair';
 import { FormTextField } from '../../ui/FormTextField';
 import { NumberField } from '../../ui/NumberField';
@@ -75,7 +76,7 @@ export function VehicleFields({
         isRequired
         options={FUEL_TYPES.map(value => ({
           value,
-          label: t(`vehicle.fuelTypes.${value}`),
+          label: formatFuelType(value),
         }))}
       />
       <FieldPair>
