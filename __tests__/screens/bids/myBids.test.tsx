@@ -127,6 +127,15 @@ describe('sections', () => {
     expect(getSelectedSection()).toHaveAccessibleName('Outbid 1');
   });
 
+  it('leaves an empty section when the tab is pressed again', async () => {
+    await renderMyBids({ outbid: [outbid] });
+    await pressRadio('Leading 0');
+
+    await pressTab(/My Bids/);
+
+    expect(getSelectedSection()).toHaveAccessibleName('Outbid 1');
+  });
+
   it('updates the counts when a countdown ends', async () => {
     const { fakeApi } = await renderMyBids({
       leading: [{ ...leadingAuction, endAt: getTestTime(5) }],

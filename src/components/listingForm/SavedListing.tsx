@@ -40,7 +40,7 @@ export function SavedListing({
     <>
       <ScrollContent gap="xl" contentContainerStyle={styles.content}>
         <Column gap="sm" align="center">
-          <IconCircle icon="check" tone="positive" size="extraLarge" />
+          <IconCircle icon="check-bold" tone="positive" size="extraLarge" />
           <Text role="heading" variant="title" align="center">
             {title}
           </Text>

@@ -6,7 +6,7 @@ import type { MyBidCounts, MyBidsSection } from '../../services/generatedApi';
 import { getDefaultSection } from './sections';
 
 /**
- * Selects the default section each time the partner arrives from another tab.
+ * Selects the default section on a tab press from another tab or from an empty section.
  * A change of counts or a return from an auction keeps the selection.
  */
 export function useSelectedSection(
@@ -18,11 +18,11 @@ export function useSelectedSection(
   useEffect(
     () =>
       navigation.addListener('tabPress', () => {
-        if (!navigation.isFocused()) {
+        if (!navigation.isFocused() || counts[section] === 0) {
           setSection(getDefaultSection(counts));
         }
       }),
-    [counts, navigation],
+    [counts, navigation, section],
   );
 
   return [section, setSection];
