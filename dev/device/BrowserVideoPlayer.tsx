@@ -9,7 +9,6 @@ export function BrowserVideoPlayer({
   accessibilityLabel,
   style,
   onLoad,
-  onEnd,
   onError,
 }: VideoPlayerProps): ReactElement {
   return (
@@ -21,7 +20,6 @@ export function BrowserVideoPlayer({
         controls
         playsInline
         onLoadedData={() => onLoad?.()}
-        onEnded={() => onEnd?.()}
         onError={() => onError()}
         style={FILL_PARENT_STYLE}
       />

@@ -27,8 +27,7 @@ function chooseFiles({
   input.hidden = true;
   document.body.append(input);
   return new Promise<File[]>(resolve => {
-    input.onchange = () =>
-      resolve(Array.from(input.files ?? []).slice(0, selectionLimit));
+    input.onchange = () => resolve(Array.from(input.files ?? []));
     input.oncancel = () => resolve([]);
     input.click();
   }).finally(() => input.remove());

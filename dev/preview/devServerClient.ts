@@ -23,21 +23,16 @@ export interface DevServerState {
 
 const client = axios.create({ baseURL: API_URL });
 
-async function fetchLatestCode(): Promise<SentCode | null> {
-  const response = await client.get<SentCode | null>('/dev/codes');
-  return response.data;
-}
-
 export async function fetchDevServerState(): Promise<DevServerState> {
   const [accounts, health, latestCode] = await Promise.all([
     client.get<TestAccount[]>('/dev/accounts'),
     client.get<{ serverTime: string }>('/health'),
-    fetchLatestCode(),
+    client.get<SentCode | null>('/dev/codes'),
   ]);
   return {
     accounts: accounts.data,
     serverTime: health.data.serverTime,
-    latestCode,
+    latestCode: latestCode.data,
   };
 }
 
