@@ -5,21 +5,21 @@ import {
 } from './support/accounts';
 import { expect, test } from './support/fixtures';
 import {
+  clickCardButton,
   getQueueCard,
-  pressCardButton,
   selectQueue,
   submitDialog,
 } from './support/operatorQueues';
 import { enterCode, signIn } from './support/signIn';
 
-test('a rejected dealer reads the reason and returns to the queue with new details', async ({
+test('a rejected partner reads the reason and returns to the queue with new details', async ({
   api,
   operator,
   openApp,
 }) => {
   const partner = await registerPartner(api, { businessName: 'Malwa Motors' });
   const operatorPage = await openApp(operator);
-  await pressCardButton(operatorPage, 'Malwa Motors', 'Reject');
+  await clickCardButton(operatorPage, 'Malwa Motors', 'Reject');
   await submitDialog(operatorPage, 'Reject dealer', {
     Reason: 'Add your trade licence',
   });
@@ -38,7 +38,7 @@ test('a rejected dealer reads the reason and returns to the queue with new detai
   );
 });
 
-test('a dealer confirms the address with the registration code and stays signed in', async ({
+test('a partner confirms the address with the registration code and stays signed in', async ({
   api,
   openApp,
 }) => {
@@ -55,7 +55,7 @@ test('a dealer confirms the address with the registration code and stays signed 
   await expect(page.getByRole('button', { name: 'Enter code' })).toBeHidden();
 });
 
-test('a dealer corrects a mistyped address and confirms the new one', async ({
+test('a partner corrects a mistyped address and confirms the new one', async ({
   api,
   openApp,
 }) => {
@@ -84,7 +84,7 @@ test('a suspension signs the partner out with the reason', async ({
   const operatorPage = await openApp(operator);
 
   await selectQueue(operatorPage, 'Verified');
-  await pressCardButton(operatorPage, 'Vidarbha Wheels', 'Suspend');
+  await clickCardButton(operatorPage, 'Vidarbha Wheels', 'Suspend');
   await submitDialog(operatorPage, 'Suspend partner', {
     Reason: 'Lot 1042 was not paid for',
   });
@@ -104,7 +104,7 @@ test('a partner signs in with the address that an operator corrected', async ({
   const email = createUniqueEmail();
   const operatorPage = await openApp(operator);
   await selectQueue(operatorPage, 'Verified');
-  await pressCardButton(operatorPage, 'Narmada Autos', 'Correct e-mail');
+  await clickCardButton(operatorPage, 'Narmada Autos', 'Correct e-mail');
   await submitDialog(operatorPage, 'Save e-mail', { 'E-mail': email });
   await expect(operatorPage.getByText('E-mail corrected')).toBeVisible();
 

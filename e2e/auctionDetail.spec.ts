@@ -1,5 +1,6 @@
 import { placeBid } from './support/auctions';
 import { openAuction } from './support/bidding';
+import { SECONDS_PER_HOUR } from './support/durations';
 import { expect, test } from './support/fixtures';
 import { createInspectedAuction } from './support/inspectedAuction';
 
@@ -47,7 +48,7 @@ test('sold prices list an earlier sale of the same model', async ({
     vehicle: { ...model, year: 2019, kilometres: 31_000 },
   });
   await placeBid(await createPartner(), earlierAuction, 63_500);
-  await advanceClock(3_600);
+  await advanceClock(SECONDS_PER_HOUR);
   await createAuction({ vehicle: model });
   const page = await openApp(await createPartner());
 

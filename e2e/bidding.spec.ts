@@ -1,8 +1,8 @@
 import type { AuctionDetail } from '../src/services/generatedApi';
 import { placeBid } from './support/auctions';
 import {
+  BIDS_PATH,
   confirmBid,
-  dropNextBidResponse,
   getBidSheet,
   openAuction,
   openBidSheet,
@@ -10,6 +10,7 @@ import {
   submitBid,
 } from './support/bidding';
 import { expect, test } from './support/fixtures';
+import { dropNextResponse } from './support/network';
 
 test('a bid whose response is dropped is accepted and stored once', async ({
   createAuction,
@@ -20,7 +21,7 @@ test('a bid whose response is dropped is accepted and stored once', async ({
   const partner = await createPartner();
   const page = await openApp(partner);
   await openAuction(page);
-  await dropNextBidResponse(page);
+  await dropNextResponse(page, BIDS_PATH);
 
   await submitBid(page, 50_000);
 

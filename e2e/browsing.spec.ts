@@ -47,7 +47,7 @@ test('a partner narrows the list by search and filters', async ({
   });
 });
 
-test('a partner watches an upcoming auction, is alerted when it opens and removes it', async ({
+test('a partner watches an upcoming auction, is notified when it opens and removes it', async ({
   createPartner,
   createAuction,
   advanceClock,

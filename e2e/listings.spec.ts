@@ -1,23 +1,25 @@
-import { PHOTO_PATH } from './support/auctions';
 import { openAuction } from './support/bidding';
+import { chooseOption, clickButton, fillField } from './support/controls';
+import { SECONDS_PER_HOUR, SECONDS_PER_WEEK } from './support/durations';
 import { expect, test } from './support/fixtures';
 import {
   addFromLibrary,
-  chooseOption,
-  clickButton,
   completeVehicleStep,
   enterPrices,
-  fillField,
+  getCoverPhoto,
+  MEDIA_UPLOAD_PATH,
   openMyListings,
   skipInspectionStep,
 } from './support/listings';
+import { PHOTO_PATH } from './support/media';
+import { abortNextRequest } from './support/network';
 
 test('a draft and its photo survive a restart', async ({
   operator,
   openApp,
 }) => {
   const page = await openApp(operator);
-  const coverPhoto = page.getByRole('button', { name: 'Photo 1, cover' });
+  const coverPhoto = getCoverPhoto(page);
   await completeVehicleStep(page, 'Hunter 350');
   await addFromLibrary(page, 'photo', PHOTO_PATH);
   await expect(coverPhoto).toBeVisible();
@@ -35,21 +37,16 @@ test('a draft and its photo survive a restart', async ({
 test('a failed upload succeeds when it is retried', async ({
   operator,
   openApp,
-  apiUrl,
 }) => {
   const page = await openApp(operator);
   await completeVehicleStep(page, 'Bullet 350');
-  await page.route(`${apiUrl}/vehicles/*/media`, route => route.abort(), {
-    times: 1,
-  });
+  await abortNextRequest(page, MEDIA_UPLOAD_PATH);
   await addFromLibrary(page, 'photo', PHOTO_PATH);
   await expect(page.getByText('1 photo did not upload')).toBeVisible();
 
   await clickButton(page, 'Retry Photo 1');
 
-  await expect(
-    page.getByRole('button', { name: 'Photo 1, cover' }),
-  ).toBeVisible();
+  await expect(getCoverPhoto(page)).toBeVisible();
   await expect(page.getByText('1 of 12')).toBeVisible();
 });
 
@@ -61,10 +58,8 @@ test('a draft is saved after the server has deleted its vehicle', async ({
   const page = await openApp(operator);
   await completeVehicleStep(page, 'Scram 411');
   await addFromLibrary(page, 'photo', PHOTO_PATH);
-  await expect(
-    page.getByRole('button', { name: 'Photo 1, cover' }),
-  ).toBeVisible();
-  await advanceClock(7 * 24 * 3600);
+  await expect(getCoverPhoto(page)).toBeVisible();
+  await advanceClock(SECONDS_PER_WEEK);
   await page.reload();
 
   await clickButton(page, 'New listing');
@@ -84,7 +79,7 @@ test('an operator edits a scheduled listing', async ({
   createAuction,
   openApp,
 }) => {
-  await createAuction({ startsInSeconds: 3600 });
+  await createAuction({ startsInSeconds: SECONDS_PER_HOUR });
   const page = await openApp(operator);
   await openMyListings(page, 'Scheduled');
 
@@ -107,7 +102,7 @@ test('an operator relists an unsold vehicle', async ({
   advanceClock,
 }) => {
   await createAuction({ vehicle: { model: 'Thunderbird 350' } });
-  await advanceClock(3600);
+  await advanceClock(SECONDS_PER_HOUR);
   const page = await openApp(operator);
   await openMyListings(page, 'Closed');
 
@@ -122,7 +117,7 @@ test('an operator relists an unsold vehicle', async ({
   ).toContainText('Base price ₹45,000');
 });
 
-test('a dealer sees the condition that an operator entered', async ({
+test('a partner sees the inspection that an operator entered', async ({
   operator,
   createPartner,
   openApp,
@@ -144,17 +139,17 @@ test('a dealer sees the condition that an operator entered', async ({
     operatorPage.getByRole('heading', { name: 'Listing is live' }),
   ).toBeVisible();
 
-  const dealerPage = await openApp(await createPartner());
-  await openAuction(dealerPage, 'Royal Enfield Himalayan');
-  await clickButton(dealerPage, 'Full report');
+  const partnerPage = await openApp(await createPartner());
+  await openAuction(partnerPage, 'Royal Enfield Himalayan');
+  await clickButton(partnerPage, 'Full report');
 
   await expect(
-    dealerPage.getByText('Rear tyre is bald').filter({ visible: true }),
+    partnerPage.getByText('Rear tyre is bald').filter({ visible: true }),
   ).toBeVisible();
   await expect(
-    dealerPage.getByText('Duplicate RC').filter({ visible: true }),
+    partnerPage.getByText('Duplicate RC').filter({ visible: true }),
   ).toBeVisible();
   await expect(
-    dealerPage.getByRole('button', { name: 'See photo: Tyres' }),
+    partnerPage.getByRole('button', { name: 'See photo: Tyres' }),
   ).toBeVisible();
 });

@@ -2,6 +2,7 @@ import { LIST_POLLING_INTERVAL_MS } from '../src/config/network';
 import { getAuctionCard } from './support/auctionLists';
 import { placeBid } from './support/auctions';
 import { openAuction, submitBid } from './support/bidding';
+import { SECONDS_PER_HOUR } from './support/durations';
 import { expect, test } from './support/fixtures';
 import {
   restartWithoutSocket,
@@ -34,7 +35,7 @@ test('polling keeps the list current while the socket is blocked', async ({
   advanceClock,
   openApp,
 }) => {
-  const auction = await createAuction({ durationSeconds: 3600 });
+  const auction = await createAuction({ durationSeconds: SECONDS_PER_HOUR });
   const page = await openApp(await createPartner());
   await page.clock.install();
   await restartWithoutSocket(page);
@@ -44,7 +45,7 @@ test('polling keeps the list current while the socket is blocked', async ({
   await page.clock.fastForward(LIST_POLLING_INTERVAL_MS);
   await expect(getAuctionCard(page)).toContainText('₹53,000');
 
-  await advanceClock(3600);
+  await advanceClock(SECONDS_PER_HOUR);
   await page.clock.fastForward(LIST_POLLING_INTERVAL_MS);
   await expect(page.getByText('No auctions right now')).toBeVisible();
 });

@@ -1,13 +1,13 @@
 import { placeBid } from './support/auctions';
 import { expect, test } from './support/fixtures';
 
-test('a partner opens one alert and marks the rest as read', async ({
+test('a partner opens one notification and marks the rest as read', async ({
   createPartner,
   createAuction,
   openApp,
 }) => {
   const auction = await createAuction();
-  // The top-up that funds the wallet creates the first alert.
+  // The top-up that funds the wallet creates the first notification.
   const partner = await createPartner();
   await placeBid(partner, auction, 50_000);
   await placeBid(await createPartner(), auction, 51_000);

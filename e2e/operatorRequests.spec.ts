@@ -4,18 +4,17 @@ import type {
   TopUpDetail,
   WalletSummary,
 } from '../src/services/generatedApi';
+import { createTopUp } from './support/accounts';
 import { placeBid } from './support/auctions';
+import { SECONDS_PER_HOUR, SECONDS_PER_WEEK } from './support/durations';
 import { expect, test } from './support/fixtures';
 import {
+  clickCardButton,
   getQueueCard,
   openRequests,
-  pressCardButton,
   submitDialog,
 } from './support/operatorQueues';
-import { BANK_ACCOUNT } from './support/wallet';
-
-const SECONDS_PER_HOUR = 3_600;
-const SECONDS_PER_WEEK = 604_800;
+import { BANK_ACCOUNT, BANK_ACCOUNT_FIELDS } from './support/wallet';
 
 /** Mirrors the server's format, because the fake checkout shows no reference. */
 function getPaymentReference({ id }: TopUpDetail): string {
@@ -31,14 +30,12 @@ test('an operator finds a transfer by its reference and credits it', async ({
     businessName: 'Bhima Motors',
     balance: 0,
   });
-  const topUp = await partner.api.post<TopUpDetail>('/top-ups', {
-    amount: 25_000,
-  });
+  const topUp = await createTopUp(partner, 25_000);
   const page = await openApp(operator);
 
   await openRequests(page, 'Transfers');
   await page.getByLabel('Search transfers').fill(getPaymentReference(topUp));
-  await pressCardButton(page, 'Bhima Motors', 'Confirm');
+  await clickCardButton(page, 'Bhima Motors', 'Confirm');
   await submitDialog(page, 'Credit wallet', {
     UTR: '700555000111',
     'Amount received': '25,000',
@@ -59,7 +56,7 @@ test('an operator completes a withdrawal with its UTR', async ({
   const page = await openApp(operator);
 
   await openRequests(page, 'Withdrawals');
-  await pressCardButton(page, 'Godavari Bikes', 'Complete');
+  await clickCardButton(page, 'Godavari Bikes', 'Complete');
   await submitDialog(page, 'Mark as sent', { UTR: '7001 2345 6789' });
 
   await expect(page.getByText('Withdrawal completed')).toBeVisible();
@@ -86,9 +83,9 @@ test('an operator advances a sale from payment due to collected', async ({
   const page = await openApp(operator);
 
   await openRequests(page, 'Sales');
-  await pressCardButton(page, 'Krishna Riders', 'Mark paid');
+  await clickCardButton(page, 'Krishna Riders', 'Mark paid');
   await submitDialog(page, 'Record payment');
-  await pressCardButton(page, 'Krishna Riders', 'Mark collected');
+  await clickCardButton(page, 'Krishna Riders', 'Mark collected');
   await submitDialog(page, 'Record handover');
 
   await expect(page.getByText('Sale marked as collected')).toBeVisible();
@@ -109,7 +106,7 @@ test('a refund conflicts with a payment that another operator has just recorded'
   await advanceClock(SECONDS_PER_HOUR);
   const page = await openApp(operator);
   await openRequests(page, 'Sales');
-  await pressCardButton(page, 'Tapti Traders', 'Refund');
+  await clickCardButton(page, 'Tapti Traders', 'Refund');
 
   await operator.api.post(`/sales/${auction.id}/status`, { status: 'paid' });
   await submitDialog(page, 'Refund deposit');
@@ -130,27 +127,21 @@ test('an operator pays out the balance that postpones a deletion', async ({
 }) => {
   const businessName = 'Chambal Cycles';
   const partner = await createPartner({ businessName, balance: 0 });
-  const topUp = await partner.api.post<TopUpDetail>('/top-ups', {
-    amount: 5_000,
-  });
+  const topUp = await createTopUp(partner, 5_000);
   await partner.api.post('/deletion-requests');
   await api.post(`/dev/payments/${topUp.id}/confirm`);
   await advanceClock(SECONDS_PER_WEEK);
   const page = await openApp(operator);
 
   await openRequests(page, 'Deletions');
-  await pressCardButton(page, businessName, 'Suspend');
+  await clickCardButton(page, businessName, 'Suspend');
   await submitDialog(page, 'Suspend partner', {
     Reason: 'Closing the account',
   });
-  await pressCardButton(page, businessName, 'File withdrawal');
-  await submitDialog(page, 'Withdraw balance', {
-    'Account holder': BANK_ACCOUNT.accountHolder,
-    'Account number': BANK_ACCOUNT.accountNumber,
-    IFSC: BANK_ACCOUNT.ifsc,
-  });
-  await pressCardButton(page, businessName, 'Open withdrawals');
-  await pressCardButton(page, businessName, 'Complete');
+  await clickCardButton(page, businessName, 'File withdrawal');
+  await submitDialog(page, 'Withdraw balance', BANK_ACCOUNT_FIELDS);
+  await clickCardButton(page, businessName, 'Open withdrawals');
+  await clickCardButton(page, businessName, 'Complete');
   await submitDialog(page, 'Mark as sent', { UTR: '700987654321' });
   await expect(page.getByText('Withdrawal completed')).toBeVisible();
 

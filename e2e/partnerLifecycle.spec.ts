@@ -1,9 +1,10 @@
 import { getBidSheet, openAuction, submitBid } from './support/bidding';
 import { openDataDeletion, requestDeletion } from './support/deletion';
+import { SECONDS_PER_HOUR, SECONDS_PER_WEEK } from './support/durations';
 import { expect, test } from './support/fixtures';
 import {
+  clickCardButton,
   openRequests,
-  pressCardButton,
   selectQueue,
   submitDialog,
 } from './support/operatorQueues';
@@ -16,8 +17,6 @@ import {
 
 const BUSINESS_NAME = 'Deccan Bike Bazaar';
 const WITHDRAWAL_UTR = '700900012345';
-const AUCTION_SECONDS = 3_600;
-const CANCELLATION_PERIOD_SECONDS = 7 * 86_400;
 
 test('a partner tops up, wins, collects, withdraws and is erased', async ({
   operator,
@@ -27,7 +26,7 @@ test('a partner tops up, wins, collects, withdraws and is erased', async ({
   advanceClock,
 }) => {
   test.slow();
-  await createAuction({ basePrice: 50_000, durationSeconds: AUCTION_SECONDS });
+  await createAuction({ basePrice: 50_000, durationSeconds: SECONDS_PER_HOUR });
   const page = await openApp(
     await createPartner({ balance: 1_000, businessName: BUSINESS_NAME }),
   );
@@ -52,9 +51,9 @@ test('a partner tops up, wins, collects, withdraws and is erased', async ({
     await expect(page.getByText('Bid accepted')).toBeVisible();
   });
 
-  await test.step('the close creates a purchase', async () => {
+  await test.step('the close creates a sale', async () => {
     await page.getByRole('button', { name: 'Done' }).click();
-    await advanceClock(AUCTION_SECONDS);
+    await advanceClock(SECONDS_PER_HOUR);
     await page.getByRole('button', { name: 'View purchase' }).click();
 
     await expect(
@@ -66,9 +65,9 @@ test('a partner tops up, wins, collects, withdraws and is erased', async ({
 
   await test.step('the operator records the payment and the handover', async () => {
     await openRequests(operatorPage, 'Sales');
-    await pressCardButton(operatorPage, BUSINESS_NAME, 'Mark paid');
+    await clickCardButton(operatorPage, BUSINESS_NAME, 'Mark paid');
     await submitDialog(operatorPage, 'Record payment');
-    await pressCardButton(operatorPage, BUSINESS_NAME, 'Mark collected');
+    await clickCardButton(operatorPage, BUSINESS_NAME, 'Mark collected');
     await submitDialog(operatorPage, 'Record handover');
 
     await expect(page.getByText('Vehicle collected')).toBeVisible();
@@ -88,7 +87,7 @@ test('a partner tops up, wins, collects, withdraws and is erased', async ({
 
   await test.step('the operator completes the withdrawal', async () => {
     await selectQueue(operatorPage, 'Withdrawals');
-    await pressCardButton(operatorPage, BUSINESS_NAME, 'Complete');
+    await clickCardButton(operatorPage, BUSINESS_NAME, 'Complete');
     await submitDialog(operatorPage, 'Mark as sent', { UTR: WITHDRAWAL_UTR });
     await page.getByRole('button', { name: 'Back', exact: true }).click();
     await openWallet(page);
@@ -100,7 +99,7 @@ test('a partner tops up, wins, collects, withdraws and is erased', async ({
   });
 
   await test.step('erasure signs the partner out', async () => {
-    await advanceClock(CANCELLATION_PERIOD_SECONDS);
+    await advanceClock(SECONDS_PER_WEEK);
 
     await expect(page.getByRole('button', { name: 'Send code' })).toBeVisible();
   });

@@ -4,13 +4,13 @@ import type { AuctionDetail } from '../src/services/generatedApi';
 import { placeBid, setProxyBid } from './support/auctions';
 import {
   confirmBid,
-  dropNextBidResponse,
   openAuction,
   openBidSheet,
   reviewBid,
   submitBid,
 } from './support/bidding';
 import { expect, test } from './support/fixtures';
+import { dropNextResponse } from './support/network';
 
 async function submitProxyBid(
   page: Page,
@@ -100,7 +100,7 @@ test('an outbid proxy bid whose response is dropped is reported as placed', asyn
   await setProxyBid(await createPartner(), await createAuction(), 60_000);
   const page = await openApp(await createPartner());
   await openAuction(page);
-  await dropNextBidResponse(page);
+  await dropNextResponse(page, /\/proxy-bid$/);
 
   await submitProxyBid(page, 55_000);
 

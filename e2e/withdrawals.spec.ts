@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { dropNextResponse } from './support/network';
 import {
   getAvailableBalance,
   openWithdraw,
@@ -6,19 +7,11 @@ import {
 } from './support/wallet';
 
 test('a withdrawal whose response was lost is debited once', async ({
-  apiUrl,
   createPartner,
   openApp,
 }) => {
   const page = await openApp(await createPartner({ balance: 50_000 }));
-  await page.route(
-    `${apiUrl}/withdrawals`,
-    async route => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
+  await dropNextResponse(page, '/withdrawals');
   await openWithdraw(page);
   await reviewWithdrawal(page, 20_000);
 

@@ -1,6 +1,6 @@
 import { registerPartner } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
-import { pressCardButton } from '../support/operatorQueues';
+import { clickCardButton } from '../support/operatorQueues';
 
 test('acceptance check 2: a verified partner lands on Auctions after a refresh', async ({
   api,
@@ -12,7 +12,7 @@ test('acceptance check 2: a verified partner lands on Auctions after a refresh',
   const partnerPage = await openApp(partner);
   await expect(partnerPage.getByText('Pending', { exact: true })).toBeVisible();
 
-  await pressCardButton(operatorPage, 'Konkan Bikes', 'Verify');
+  await clickCardButton(operatorPage, 'Konkan Bikes', 'Verify');
   await expect(operatorPage.getByText('Partner verified')).toBeVisible();
   await partnerPage.getByRole('button', { name: 'Refresh status' }).click();
 

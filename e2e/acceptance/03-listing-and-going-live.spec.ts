@@ -1,15 +1,14 @@
 import { getAuctionCard } from '../support/auctionLists';
-import { PHOTO_PATH } from '../support/auctions';
+import { chooseOption, clickButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import {
   addFromLibrary,
-  chooseOption,
-  clickButton,
   completeVehicleStep,
   enterPrices,
+  getCoverPhoto,
   skipInspectionStep,
-  VIDEO_PATH,
 } from '../support/listings';
+import { PHOTO_PATH, VIDEO_PATH } from '../support/media';
 
 test('acceptance check 3: a listing that starts in 1 minute is upcoming, then live', async ({
   operator,
@@ -22,9 +21,7 @@ test('acceptance check 3: a listing that starts in 1 minute is upcoming, then li
   await completeVehicleStep(page, 'Meteor 350');
   await addFromLibrary(page, 'photo', PHOTO_PATH);
   await addFromLibrary(page, 'video', VIDEO_PATH);
-  await expect(
-    page.getByRole('button', { name: 'Photo 1, cover' }),
-  ).toBeVisible();
+  await expect(getCoverPhoto(page)).toBeVisible();
   await expect(
     page.getByRole('button', { name: 'Video 1', exact: true }),
   ).toBeVisible();

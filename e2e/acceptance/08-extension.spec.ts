@@ -12,10 +12,14 @@ test('acceptance check 8: a bid 60 seconds before the end extends it to 120 seco
   openApp,
 }) => {
   const partner = await createPartner();
-  const { id } = await createAuction({ durationSeconds: 3_600 });
-  await advanceClock(3_600 - 60);
+  const { id } = await createAuction();
   const page = await openApp(partner);
   await openAuction(page);
+  const { originalEndAt, serverTime } = await partner.api.get<AuctionDetail>(
+    `/auctions/${id}`,
+  );
+  const remainingMs = Date.parse(originalEndAt) - Date.parse(serverTime);
+  await advanceClock(remainingMs / 1000 - 60);
 
   await submitBid(page, 50_000);
   await page.getByRole('button', { name: 'Done' }).click();

@@ -1,5 +1,6 @@
 import { getAuctionCard, openMyBids } from '../support/auctionLists';
 import { placeBid } from '../support/auctions';
+import { SECONDS_PER_HOUR } from '../support/durations';
 import { expect, test } from '../support/fixtures';
 
 test('acceptance check 9: at the close the leader wins, the others lose and the hold is settled', async ({
@@ -8,7 +9,7 @@ test('acceptance check 9: at the close the leader wins, the others lose and the 
   advanceClock,
   openApp,
 }) => {
-  const auction = await createAuction({ durationSeconds: 3600 });
+  const auction = await createAuction({ durationSeconds: SECONDS_PER_HOUR });
   const firstBidder = await createPartner();
   const secondBidder = await createPartner();
   const leader = await createPartner({ balance: 50_000 });
@@ -19,7 +20,7 @@ test('acceptance check 9: at the close the leader wins, the others lose and the 
   await openMyBids(leaderPage, 'Leading');
   await expect(getAuctionCard(leaderPage)).toBeVisible();
 
-  await advanceClock(3600);
+  await advanceClock(SECONDS_PER_HOUR);
 
   await leaderPage.getByRole('radio', { name: 'Won 1' }).click();
   await expect(getAuctionCard(leaderPage)).toContainText('Won');

@@ -3,8 +3,9 @@ import type {
   WalletSummary,
 } from '../../src/services/generatedApi';
 import { placeBid } from '../support/auctions';
+import { clickButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { clickButton, openMyListings } from '../support/listings';
+import { openMyListings } from '../support/listings';
 
 test('acceptance check 11: cancelling a live auction voids all bids and releases all holds', async ({
   operator,

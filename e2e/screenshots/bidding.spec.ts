@@ -3,6 +3,7 @@ import type { Page, Route } from '@playwright/test';
 import type { ErrorCode } from '../../src/services/generatedApi';
 import { placeBid, setProxyBid } from '../support/auctions';
 import {
+  BIDS_PATH,
   confirmBid,
   getBidSheet,
   openBidSheet,
@@ -12,9 +13,7 @@ import {
 } from '../support/bidding';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-
-const SEEDED_MODEL = 'Apache RTR 160';
-const BIDS_URL = /\/auctions\/[^/]+\/bids$/;
+import { SEEDED_MODELS } from '../support/seededModels';
 
 async function captureSheet(
   page: Page,
@@ -28,24 +27,24 @@ async function captureSheet(
 test('single bid', async ({ createAuction, createPartner, openApp }) => {
   const auction = await createAuction({
     vehicle: { model: 'Goan 350' },
-    basePrice: 1_18_000,
+    basePrice: 118_000,
   });
   const page = await openApp(await createPartner());
   await openSearchResult(page, 'Goan 350');
   await openBidSheet(page);
   await captureSheet(page, '₹50,000', 'amount');
 
-  await reviewBid(page, 1_10_000);
+  await reviewBid(page, 110_000);
   await captureSheet(page, 'Minimum bid', 'amount-too-low');
 
-  await reviewBid(page, 99_99_999);
+  await reviewBid(page, 9_999_999);
   await captureSheet(page, 'Check this amount', 'confirm-unusually-high');
 
   await getBidSheet(page).getByRole('button', { name: 'Back' }).click();
-  await reviewBid(page, 1_20_000);
+  await reviewBid(page, 120_000);
   await captureSheet(page, 'Confirm your bid', 'confirm');
 
-  await placeBid(await createPartner(), auction, 1_21_000);
+  await placeBid(await createPartner(), auction, 121_000);
   await captureSheet(page, 'The price has gone up', 'confirm-price-changed');
 
   await confirmBid(page);
@@ -88,7 +87,7 @@ test('proxy bid', async ({ createAuction, createPartner, openApp }) => {
 
 test('insufficient balance', async ({ createPartner, openApp }) => {
   const page = await openApp(await createPartner({ balance: 3_000 }));
-  await openSearchResult(page, SEEDED_MODEL);
+  await openSearchResult(page, SEEDED_MODELS.outbid);
   await submitBid(page, 70_000);
   await captureSheet(
     page,
@@ -99,10 +98,10 @@ test('insufficient balance', async ({ createPartner, openApp }) => {
 
 test('request without a response', async ({ createPartner, openApp }) => {
   const page = await openApp(await createPartner());
-  await openSearchResult(page, SEEDED_MODEL);
+  await openSearchResult(page, SEEDED_MODELS.outbid);
   await expect(page.getByRole('img', { name: 'The price rose' })).toBeVisible();
   const pendingRoutes: Route[] = [];
-  await page.route(BIDS_URL, route => pendingRoutes.push(route));
+  await page.route(BIDS_PATH, route => pendingRoutes.push(route));
   await submitBid(page, 70_000);
   await captureSheet(page, 'Confirm your bid', 'submitting');
 
@@ -124,8 +123,8 @@ const ERROR_MESSAGES: Partial<Record<ErrorCode, string>> = {
 for (const [code, message] of Object.entries(ERROR_MESSAGES)) {
   test(`${code} error`, async ({ createPartner, openApp }) => {
     const page = await openApp(await createPartner());
-    await openSearchResult(page, SEEDED_MODEL);
-    await page.route(BIDS_URL, route =>
+    await openSearchResult(page, SEEDED_MODELS.outbid);
+    await page.route(BIDS_PATH, route =>
       route.fulfill({
         status: 409,
         json: { code, message, details: { minimumBid: 70_500 } },

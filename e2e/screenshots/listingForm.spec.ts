@@ -1,18 +1,18 @@
 import type { Page } from '@playwright/test';
 
 import { captureScreen } from '../support/captureScreen';
+import { chooseOption, clickButton, fillField } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import {
   addFromLibrary,
-  chooseOption,
-  clickButton,
   completeVehicleStep,
   enterPrices,
-  fillField,
-  getArtworkPath,
+  getCoverPhoto,
+  MEDIA_UPLOAD_PATH,
   skipInspectionStep,
-  VIDEO_PATH,
 } from '../support/listings';
+import { getArtworkPath, VIDEO_PATH } from '../support/media';
+import { abortNextRequest, stallRequests } from '../support/network';
 
 async function addPhotos(page: Page, ...views: string[]): Promise<void> {
   const filePaths = views.map(view =>
@@ -39,9 +39,8 @@ test('Vehicle step', async ({ operator, openApp }) => {
   await captureScreen(page, 'listing-form/discard');
 });
 
-test('Media step', async ({ operator, openApp, apiUrl }) => {
+test('Media step', async ({ operator, openApp }) => {
   const page = await openApp(operator);
-  const uploadUrl = `${apiUrl}/vehicles/*/media`;
   await completeVehicleStep(page, 'Classic 350');
   await captureScreen(page, 'listing-form/media-empty');
 
@@ -54,24 +53,24 @@ test('Media step', async ({ operator, openApp, apiUrl }) => {
   await captureScreen(page, 'listing-form/media-actions');
   await clickButton(page, 'Make cover');
 
-  await page.route(uploadUrl, () => {});
-  await page.route(uploadUrl, route => route.abort(), { times: 1 });
+  await stallRequests(page, MEDIA_UPLOAD_PATH);
+  await abortNextRequest(page, MEDIA_UPLOAD_PATH);
   await addPhotos(page, 'front', 'rear', 'side');
   await expect(page.getByText('1 photo did not upload')).toBeVisible();
   await captureScreen(page, 'listing-form/media-uploading');
 });
 
-test('Refused file', async ({ operator, openApp }) => {
+test('Invalid file', async ({ operator, openApp }) => {
   const page = await openApp(operator);
   await completeVehicleStep(page, 'Classic 350');
 
   await addFromLibrary(page, 'photo', __filename);
 
   await expect(page.getByText('Photo 1 was not accepted')).toBeVisible();
-  await captureScreen(page, 'listing-form/media-refused');
+  await captureScreen(page, 'listing-form/media-invalid');
 });
 
-test('Condition step', async ({ operator, openApp }) => {
+test('Inspection step', async ({ operator, openApp }) => {
   const page = await openApp(operator);
   await completeVehicleStep(page, 'Classic 350');
   await addPhotos(page, 'side', 'engine', 'rear');
@@ -111,10 +110,10 @@ test('Prices and schedule', async ({ operator, openApp }) => {
   await captureScreen(page, 'listing-form/pick-time');
 });
 
-test('Saving', async ({ operator, openApp, apiUrl }) => {
+test('Saving', async ({ operator, openApp }) => {
   const page = await openApp(operator);
   await completeVehicleStep(page, 'Classic 350');
-  await page.route(`${apiUrl}/vehicles/*/media`, () => {});
+  await stallRequests(page, MEDIA_UPLOAD_PATH);
   await addPhotos(page, 'side');
   await expect(page.getByText('1 of 12')).toBeVisible();
   await skipInspectionStep(page);
@@ -129,9 +128,7 @@ test('Failed and successful save', async ({ operator, openApp }) => {
   const page = await openApp(operator);
   await completeVehicleStep(page, 'Classic 350');
   await addPhotos(page, 'side');
-  await expect(
-    page.getByRole('button', { name: 'Photo 1, cover' }),
-  ).toBeVisible();
+  await expect(getCoverPhoto(page)).toBeVisible();
   await skipInspectionStep(page);
   await enterPrices(page);
 

@@ -1,13 +1,12 @@
-import { signInThroughApi } from '../support/accounts';
 import { getAuctionCard, openMyBids } from '../support/auctionLists';
 import { placeBid } from '../support/auctions';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-import { stallRequests } from '../support/network';
+import { disconnectNetwork, stallRequests } from '../support/network';
 
 for (const section of ['Leading', 'Outbid', 'Won', 'Lost'] as const) {
-  test(`My Bids: ${section}`, async ({ api, openApp }) => {
-    const page = await openApp(await signInThroughApi(api, 'asha@example.com'));
+  test(`My Bids: ${section}`, async ({ seededPartner, openApp }) => {
+    const page = await openApp(seededPartner);
     await openMyBids(page, section);
     await expect(page.getByText('My top bid').first()).toBeVisible();
 
@@ -15,19 +14,17 @@ for (const section of ['Leading', 'Outbid', 'Won', 'Lost'] as const) {
   });
 }
 
-test('My Bids while offline', async ({ api, openApp }) => {
-  const page = await openApp(await signInThroughApi(api, 'asha@example.com'));
+test('My Bids while offline', async ({ seededPartner, openApp }) => {
+  const page = await openApp(seededPartner);
   await openMyBids(page, 'Outbid');
   await expect(page.getByText('My top bid').first()).toBeVisible();
-  await page.context().setOffline(true);
-  await expect(page.getByText('You are offline.')).toBeVisible();
+  await disconnectNetwork(page);
   await captureScreen(page, 'my-bids/offline');
 });
 
-test('My Bids while loading', async ({ api, openApp }) => {
-  const page = await openApp(await signInThroughApi(api, 'asha@example.com'));
+test('My Bids while loading', async ({ seededPartner, openApp }) => {
+  const page = await openApp(seededPartner);
   await stallRequests(page, '/bids/mine');
-  await page.emulateMedia({ reducedMotion: 'reduce' });
   await page.reload();
   await openMyBids(page, 'Outbid');
   await expect(page.getByRole('progressbar')).toBeVisible();

@@ -1,15 +1,10 @@
 import { captureScreen } from '../support/captureScreen';
+import { chooseOption, clickButton, fillField } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import {
-  chooseOption,
-  clickButton,
-  completeVehicleStep,
-  fillField,
-  openMyListings,
-} from '../support/listings';
+import { completeVehicleStep, openMyListings } from '../support/listings';
 import { failRequests, stallRequests } from '../support/network';
 
-for (const status of ['Live', 'Scheduled', 'Closed']) {
+for (const status of ['Live', 'Scheduled', 'Closed'] as const) {
   test(`${status} listings`, async ({ operator, openApp }) => {
     const page = await openApp(operator);
 
@@ -47,8 +42,6 @@ test('Draft reminder and no matches', async ({ operator, openApp }) => {
 
 test('Loading and error', async ({ operator, openApp }) => {
   const page = await openApp(operator);
-  await page.emulateMedia({ reducedMotion: 'reduce' });
-  await page.reload();
 
   await stallRequests(page, '/listings');
   await openMyListings(page, 'Live');
@@ -105,8 +98,6 @@ test('Edit while loading', async ({ operator, createAuction, openApp }) => {
     startsInSeconds: 300,
   });
   const page = await openApp(operator);
-  await page.emulateMedia({ reducedMotion: 'reduce' });
-  await page.reload();
   await stallRequests(page, `/auctions/${auction.id}`);
   await openMyListings(page, 'Scheduled');
 

@@ -1,10 +1,13 @@
-import { registerPartner, signInThroughApi } from '../support/accounts';
+import { createUnconfirmedPartner } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { failRequests, stallRequests } from '../support/network';
 
-test('Alerts and e-mail preferences', async ({ api, openApp }) => {
-  const page = await openApp(await signInThroughApi(api, 'asha@example.com'));
+test('Notifications and e-mail preferences', async ({
+  seededPartner,
+  openApp,
+}) => {
+  const page = await openApp(seededPartner);
   await page.getByRole('button', { name: /^Alerts/ }).click();
   await expect(page.getByText('Mark all read')).toBeVisible();
   await captureScreen(page, 'notifications/inbox');
@@ -19,10 +22,9 @@ test('Alerts and e-mail preferences', async ({ api, openApp }) => {
   await captureScreen(page, 'notifications/preferences-not-saved');
 });
 
-test('Alerts while loading', async ({ createPartner, openApp }) => {
+test('Notifications while loading', async ({ createPartner, openApp }) => {
   const page = await openApp(await createPartner());
   await stallRequests(page, '/notifications');
-  await page.emulateMedia({ reducedMotion: 'reduce' });
   await page.reload();
   await page.getByRole('button', { name: /^Alerts/ }).click();
   await expect(page.getByRole('progressbar')).toBeVisible();
@@ -30,13 +32,12 @@ test('Alerts while loading', async ({ createPartner, openApp }) => {
   await captureScreen(page, 'notifications/loading');
 });
 
-test('No alerts and an unconfirmed address', async ({
+test('No notifications and an unconfirmed address', async ({
   api,
   operator,
   openApp,
 }) => {
-  const partner = await registerPartner(api);
-  await operator.api.post(`/partners/${partner.id}/verify`);
+  const partner = await createUnconfirmedPartner(api, operator);
   const page = await openApp(partner);
   await page.getByRole('button', { name: /^Alerts/ }).click();
   await expect(page.getByText('No alerts yet')).toBeVisible();

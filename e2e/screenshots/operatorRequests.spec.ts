@@ -5,8 +5,8 @@ import type {
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import {
+  clickCardButton,
   openRequests,
-  pressCardButton,
   submitDialog,
 } from '../support/operatorQueues';
 
@@ -57,7 +57,7 @@ test('Transfer confirmation with a wrong amount', async ({
 }) => {
   const page = await openApp(operator);
   await openRequests(page, 'Transfers');
-  await pressCardButton(page, 'Kaveri Bikes', 'Confirm');
+  await clickCardButton(page, 'Kaveri Bikes', 'Confirm');
   await submitDialog(page, 'Credit wallet', {
     UTR: '402918736455',
     'Amount received': '2,500',

@@ -3,8 +3,8 @@ import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { failRequests, stallRequests } from '../support/network';
 import {
+  clickCardButton,
   getQueueCard,
-  pressCardButton,
   selectQueue,
   submitDialog,
 } from '../support/operatorQueues';
@@ -43,7 +43,7 @@ for (const { name, queueName, buttonName } of DIALOGS) {
   test(`Partner dialog: ${buttonName}`, async ({ operator, openApp }) => {
     const page = await openApp(operator);
     await selectQueue(page, queueName);
-    await pressCardButton(page, SEEDED_BUSINESSES[queueName], buttonName);
+    await clickCardButton(page, SEEDED_BUSINESSES[queueName], buttonName);
     await expect(page.getByRole('button', { name: 'Cancel' })).toBeVisible();
 
     await captureScreen(page, `partners/dialog-${name}`);
@@ -62,7 +62,7 @@ test('Partner search with long names, and a conflict', async ({
   await expect(page.getByRole('button', { name: 'Verify' })).toHaveCount(1);
   await captureScreen(page, 'partners/long-names');
 
-  await pressCardButton(page, partner.businessName, 'Reject');
+  await clickCardButton(page, partner.businessName, 'Reject');
   await operator.api.post(`/partners/${partner.id}/verify`);
   await submitDialog(page, 'Reject dealer', {
     Reason: 'The licence has expired',

@@ -9,5 +9,5 @@ export default defineConfig(
     hasSeedData: true,
   }),
   // Reduced motion keeps a capture from showing an animation's intermediate frame.
-  { timeout: 240_000, use: { contextOptions: { reducedMotion: 'reduce' } } },
+  { use: { contextOptions: { reducedMotion: 'reduce' } } },
 );

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { registerPartner, signInThroughApi } from '../support/accounts';
+import { createUnconfirmedPartner } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { LONG_DETAILS } from '../support/registration';
@@ -10,8 +10,8 @@ async function openProfile(page: Page): Promise<void> {
   await expect(page.getByRole('button', { name: 'Sign out' })).toBeVisible();
 }
 
-test('Profile and Appearance', async ({ api, openApp }) => {
-  const page = await openApp(await signInThroughApi(api, 'asha@example.com'));
+test('Profile and Appearance', async ({ seededPartner, openApp }) => {
+  const page = await openApp(seededPartner);
   await openProfile(page);
   await captureScreen(page, 'profile/partner');
 
@@ -32,8 +32,7 @@ test('Profile with long names, both banners and the sign-out dialog', async ({
   operator,
   openApp,
 }) => {
-  const partner = await registerPartner(api, LONG_DETAILS);
-  await operator.api.post(`/partners/${partner.id}/verify`);
+  const partner = await createUnconfirmedPartner(api, operator, LONG_DETAILS);
   await partner.api.post('/deletion-requests');
   const page = await openApp(partner);
   await openProfile(page);

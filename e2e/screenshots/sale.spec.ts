@@ -1,11 +1,12 @@
 import type { Page } from '@playwright/test';
 
 import type { SaleDetail, SaleStatus } from '../../src/services/generatedApi';
-import { signInThroughApi } from '../support/accounts';
 import { openMyBids } from '../support/auctionLists';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
+import { failRequests, stallRequests } from '../support/network';
 
+const SALE_PATH = /\/sales\/[^/]+$/;
 const SALE_STATUSES: SaleStatus[] = [
   'payment_due',
   'paid',
@@ -24,9 +25,9 @@ async function openFirstSale(page: Page): Promise<void> {
 
 // A new sale would need the shared clock to advance, so a seeded one gets each status.
 for (const status of SALE_STATUSES) {
-  test(`Sale with the status ${status}`, async ({ api, apiUrl, openApp }) => {
-    const page = await openApp(await signInThroughApi(api, 'asha@example.com'));
-    await page.route(`${apiUrl}/sales/*`, async route => {
+  test(`Sale with the status ${status}`, async ({ seededPartner, openApp }) => {
+    const page = await openApp(seededPartner);
+    await page.route(SALE_PATH, async route => {
       const sale = (await (await route.fetch()).json()) as SaleDetail;
       const isUnpaid = status === 'payment_due' || status === 'forfeited';
       const paidAt = isUnpaid ? null : sale.createdAt;
@@ -41,9 +42,9 @@ for (const status of SALE_STATUSES) {
   });
 }
 
-test('Sale while loading', async ({ api, apiUrl, openApp }) => {
-  const page = await openApp(await signInThroughApi(api, 'asha@example.com'));
-  await page.route(`${apiUrl}/sales/*`, () => {});
+test('Sale while loading', async ({ seededPartner, openApp }) => {
+  const page = await openApp(seededPartner);
+  await stallRequests(page, SALE_PATH);
   await openFirstSale(page);
   await expect(
     page.getByRole('progressbar', { name: 'Loading' }),
@@ -52,9 +53,9 @@ test('Sale while loading', async ({ api, apiUrl, openApp }) => {
   await captureScreen(page, 'sale/loading');
 });
 
-test('Sale that fails to load', async ({ api, apiUrl, openApp }) => {
-  const page = await openApp(await signInThroughApi(api, 'asha@example.com'));
-  await page.route(`${apiUrl}/sales/*`, route => route.abort());
+test('Sale that fails to load', async ({ seededPartner, openApp }) => {
+  const page = await openApp(seededPartner);
+  await failRequests(page, SALE_PATH);
   await openFirstSale(page);
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
 

@@ -1,6 +1,6 @@
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-import { stallRequests } from '../support/network';
+import { abortNextRequest, stallRequests } from '../support/network';
 import { getCheckoutPage, openWallet, startTopUp } from '../support/wallet';
 
 test('Add Funds', async ({ createPartner, openApp }) => {
@@ -42,7 +42,7 @@ test('Add Funds during a deletion request', async ({
   await startTopUp(page, 1_000);
   await expect(page.getByText('View deletion request')).toBeVisible();
 
-  await captureScreen(page, 'top-up/add-funds-refused');
+  await captureScreen(page, 'top-up/add-funds-deletion-pending');
 });
 
 test('Checkout failing to load, then loaded', async ({
@@ -50,7 +50,7 @@ test('Checkout failing to load, then loaded', async ({
   openApp,
 }) => {
   const page = await openApp(await createPartner());
-  await page.route('**/dev/checkout/**', route => route.abort(), { times: 1 });
+  await abortNextRequest(page, /^\/dev\/checkout\//);
   await openWallet(page);
   await startTopUp(page, 10_000);
   await expect(page.getByText('The payment page did not load')).toBeVisible();

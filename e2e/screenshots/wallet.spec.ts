@@ -1,22 +1,22 @@
-import type {
-  TopUpDetail,
-  WithdrawalDetail,
-} from '../../src/services/generatedApi';
-import { signInThroughApi } from '../support/accounts';
+import type { WithdrawalDetail } from '../../src/services/generatedApi';
+import { createTopUp, fundWallet } from '../support/accounts';
 import { placeBid } from '../support/auctions';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { failRequests, stallRequests } from '../support/network';
 import {
+  BANK_ACCOUNT,
   finishCheckout,
   getAvailableBalance,
   openWallet,
   startTopUp,
-  BANK_ACCOUNT,
 } from '../support/wallet';
 
-test('Wallet after a top-up, and its statement', async ({ api, openApp }) => {
-  const page = await openApp(await signInThroughApi(api, 'asha@example.com'));
+test('Wallet after a top-up, and its statement', async ({
+  seededPartner,
+  openApp,
+}) => {
+  const page = await openApp(seededPartner);
   await openWallet(page);
   await startTopUp(page, 10_000);
   await finishCheckout(page, 'Confirm payment');
@@ -42,9 +42,7 @@ test('Wallet with a pending, then failed top-up', async ({
   openApp,
 }) => {
   const partner = await createPartner();
-  const topUp = await partner.api.post<TopUpDetail>('/top-ups', {
-    amount: 25_000,
-  });
+  const topUp = await createTopUp(partner, 25_000);
   const page = await openApp(partner);
   await openWallet(page);
   await expect(page.getByText('Pending', { exact: true })).toBeVisible();
@@ -56,7 +54,6 @@ test('Wallet with a pending, then failed top-up', async ({
 });
 
 test('Wallet with large amounts and withdrawals', async ({
-  api,
   operator,
   createPartner,
   createAuction,
@@ -64,10 +61,7 @@ test('Wallet with large amounts and withdrawals', async ({
 }) => {
   const partner = await createPartner({ balance: 0 });
   for (let index = 0; index < 21; index += 1) {
-    const { id } = await partner.api.post<TopUpDetail>('/top-ups', {
-      amount: 500_000,
-    });
-    await api.post(`/dev/payments/${id}/confirm`);
+    await fundWallet(partner, 500_000);
   }
   await placeBid(partner, await createAuction(), 9_999_999);
   const requestWithdrawal = (amount: number) =>
@@ -114,7 +108,7 @@ test('Wallet loading, then failing', async ({ createPartner, openApp }) => {
 
 test('Wallet stale, then offline', async ({ createPartner, openApp }) => {
   const partner = await createPartner();
-  await partner.api.post('/top-ups', { amount: 5_000 });
+  await createTopUp(partner, 5_000);
   const page = await openApp(partner);
   await openWallet(page);
   await expect(getAvailableBalance(page)).toBeVisible();

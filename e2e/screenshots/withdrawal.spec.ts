@@ -1,4 +1,4 @@
-import { registerPartner } from '../support/accounts';
+import { createUnconfirmedPartner } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { failRequests, stallRequests } from '../support/network';
@@ -46,8 +46,7 @@ test('Withdraw with an unconfirmed e-mail', async ({
   operator,
   openApp,
 }) => {
-  const partner = await registerPartner(api);
-  await operator.api.post(`/partners/${partner.id}/verify`);
+  const partner = await createUnconfirmedPartner(api, operator);
   const page = await openApp(partner);
   await openWithdraw(page);
   await expect(page.getByText('Confirm your e-mail first')).toBeVisible();

@@ -72,20 +72,43 @@ export async function registerPartner(
   return buildAccount(api, await api.post('/partners', registration));
 }
 
+/** Creates a verified partner whose e-mail address is unconfirmed. */
+export async function createUnconfirmedPartner(
+  api: ApiClient,
+  operator: Account,
+  details?: Partial<RegistrationRequest>,
+): Promise<Account> {
+  const partner = await registerPartner(api, details);
+  await operator.api.post(`/partners/${partner.id}/verify`);
+  return partner;
+}
+
+/** Creates a top-up that stays pending. */
+export function createTopUp(
+  partner: Account,
+  amount: number,
+): Promise<TopUpDetail> {
+  return partner.api.post('/top-ups', { amount });
+}
+
+export async function fundWallet(
+  partner: Account,
+  amount: number,
+): Promise<void> {
+  const { id } = await createTopUp(partner, amount);
+  await partner.api.post(`/dev/payments/${id}/confirm`);
+}
+
 /** Creates a verified partner with a confirmed e-mail address and a funded wallet. */
 export async function createPartner(
   api: ApiClient,
   operator: Account,
   { balance = 50_000, ...details }: PartnerOptions = {},
 ): Promise<Account> {
-  const { id, email } = await registerPartner(api, details);
-  await operator.api.post(`/partners/${id}/verify`);
+  const { email } = await createUnconfirmedPartner(api, operator, details);
   const partner = await submitLatestCode(api, email);
   if (balance > 0) {
-    const topUp = await partner.api.post<TopUpDetail>('/top-ups', {
-      amount: balance,
-    });
-    await api.post(`/dev/payments/${topUp.id}/confirm`);
+    await fundWallet(partner, balance);
   }
   return partner;
 }

@@ -8,6 +8,10 @@ export function getAuctionCard(
   return page.getByRole('button', { name: new RegExp(`${vehicleName}.* km`) });
 }
 
+export function getFirstAuctionCard(page: Page): Locator {
+  return page.getByRole('button', { name: / km/ }).first();
+}
+
 export async function openMyBids(
   page: Page,
   section: 'Leading' | 'Outbid' | 'Won' | 'Lost',

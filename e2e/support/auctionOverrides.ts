@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { AuctionDetail } from '../../src/services/generatedApi';
 
-export const AUCTION_DETAIL_URL = /\/auctions\/[\da-f-]+$/;
+export const AUCTION_DETAIL_PATH = /\/auctions\/[\da-f-]+$/;
 
 /**
  * Answers every poll with one changed copy of the first auction that the page requests.
@@ -13,7 +13,7 @@ export async function overrideAuctionDetail(
   getOverrides: (auction: AuctionDetail) => Partial<AuctionDetail>,
 ): Promise<void> {
   let auction: AuctionDetail;
-  await page.route(AUCTION_DETAIL_URL, async route => {
+  await page.route(AUCTION_DETAIL_PATH, async route => {
     auction ??= await (await route.fetch()).json();
     await route.fulfill({ json: { ...auction, ...getOverrides(auction) } });
   });

@@ -1,19 +1,13 @@
-import { createReadStream } from 'node:fs';
-import path from 'node:path';
-
 import type {
-  AuctionDetail,
   AuctionCreateRequest,
+  AuctionDetail,
   BidResult,
-  VehicleDetail,
   VehicleCreateRequest,
+  VehicleDetail,
 } from '../../src/services/generatedApi';
 import type { Account } from './accounts';
-
-export const PHOTO_PATH = path.join(
-  __dirname,
-  '../../server/dev/artwork/classic-red-side.webp',
-);
+import { SECONDS_PER_HOUR } from './durations';
+import { PHOTO_PATH, uploadMedia } from './media';
 
 export interface AuctionOptions {
   vehicle?: Partial<VehicleCreateRequest>;
@@ -39,9 +33,7 @@ async function createVehicle(
     owners: 1,
     ...fields,
   } satisfies VehicleCreateRequest);
-  await operator.api.sendRequest('POST', `/vehicles/${vehicle.id}/media`, {
-    multipart: { file: createReadStream(PHOTO_PATH) },
-  });
+  await uploadMedia(operator, vehicle.id, PHOTO_PATH);
   return vehicle;
 }
 
@@ -52,7 +44,7 @@ export async function createAuction(
     basePrice = 50_000,
     marketValue = basePrice + 20_000,
     startsInSeconds = 0,
-    durationSeconds = 3600,
+    durationSeconds = SECONDS_PER_HOUR,
   }: AuctionOptions = {},
 ): Promise<AuctionDetail> {
   const { id: vehicleId } = await createVehicle(operator, vehicle);

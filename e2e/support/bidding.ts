@@ -2,6 +2,8 @@ import type { Locator, Page } from '@playwright/test';
 
 import { getAuctionCard } from './auctionLists';
 
+export const BIDS_PATH = /\/auctions\/[^/]+\/bids$/;
+
 /** Opens an auction from the list that is on screen. */
 export async function openAuction(
   page: Page,
@@ -29,7 +31,7 @@ export async function openBidSheet(page: Page): Promise<void> {
   await page.getByRole('button', { name: /^Bid ₹/ }).click();
 }
 
-/** Types amount into the open sheet, in either mode, and taps Review bid. */
+/** Types amount into the open sheet, in either mode, and clicks Review bid. */
 export async function reviewBid(page: Page, amount: number): Promise<void> {
   await getBidSheet(page).getByRole('textbox').fill(String(amount));
   await page.getByRole('button', { name: 'Review bid' }).click();
@@ -44,17 +46,4 @@ export async function submitBid(page: Page, amount: number): Promise<void> {
   await openBidSheet(page);
   await reviewBid(page, amount);
   await confirmBid(page);
-}
-
-/** Lets the next bid reach the server, and fails the connection in place of its response. */
-export async function dropNextBidResponse(page: Page): Promise<void> {
-  let hasDroppedResponse = false;
-  await page.route(/\/auctions\/[^/]+\/(bids|proxy-bid)$/, async route => {
-    if (hasDroppedResponse || route.request().method() === 'GET') {
-      return route.fallback();
-    }
-    hasDroppedResponse = true;
-    await route.fetch();
-    await route.abort();
-  });
 }

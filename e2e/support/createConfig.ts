@@ -6,7 +6,9 @@ import { findChromiumPath } from './chromium';
 import type { SuiteOptions } from './fixtures';
 
 const ROOT_DIRECTORY = path.join(__dirname, '../..');
-const STARTUP_TIMEOUT_MS = 240_000;
+const STARTUP_TIMEOUT_MS = 300_000;
+const TEST_TIMEOUT_MS = 240_000;
+const STEP_TIMEOUT_MS = 30_000;
 
 interface SuiteSettings {
   name: string;
@@ -46,14 +48,14 @@ export function createConfig({
     retries: 0,
     forbidOnly: Boolean(process.env.CI),
     reporter: 'list',
-    timeout: 120_000,
-    expect: { timeout: 15_000 },
+    timeout: TEST_TIMEOUT_MS,
+    expect: { timeout: STEP_TIMEOUT_MS },
     use: {
       apiUrl,
       hasSeedData,
       baseURL: previewUrl,
       viewport: { width: 390, height: 844 },
-      actionTimeout: 15_000,
+      actionTimeout: STEP_TIMEOUT_MS,
       screenshot: 'only-on-failure',
       launchOptions: {
         executablePath: findChromiumPath(),

@@ -15,9 +15,8 @@ import {
 import { ApiClient } from './ApiClient';
 import { type AuctionOptions, createAuction } from './auctions';
 import { collectBrowserErrors } from './browserErrors';
+import { SECONDS_PER_DAY } from './durations';
 import { storeToken } from './signIn';
-
-const SECONDS_PER_DAY = 86_400;
 
 export interface SuiteOptions {
   apiUrl: string;
@@ -28,6 +27,8 @@ interface Fixtures {
   /** Calls the server without a session. */
   api: ApiClient;
   operator: Account;
+  /** The seeded partner with bids, sales and notifications. Requires hasSeedData. */
+  seededPartner: Account;
   createPartner: (options?: PartnerOptions) => Promise<Account>;
   createAuction: (options?: AuctionOptions) => Promise<AuctionDetail>;
   /** Moves the server's clock forward and runs the jobs that become due. */
@@ -53,6 +54,9 @@ export const test = baseTest.extend<SuiteOptions & Fixtures>({
 
   operator: async ({ api }, provide) =>
     provide(await signInThroughApi(api, OPERATOR_EMAIL)),
+
+  seededPartner: async ({ api }, provide) =>
+    provide(await signInThroughApi(api, 'asha@example.com')),
 
   createPartner: ({ api, operator }, provide) =>
     provide(options => createPartner(api, operator, options)),

@@ -1,13 +1,10 @@
-import { createReadStream } from 'node:fs';
-import path from 'node:path';
-
 import type {
   AuctionDetail,
-  MediaItem,
   VehicleUpdateRequest,
 } from '../../src/services/generatedApi';
 import type { Account } from './accounts';
-import { createAuction, PHOTO_PATH } from './auctions';
+import { createAuction } from './auctions';
+import { getArtworkPath, uploadMedia, VIDEO_PATH } from './media';
 
 /** Creates an upcoming auction with two photos, a video and a dent linked to photo 2. */
 export async function createInspectedAuction(
@@ -17,17 +14,12 @@ export async function createInspectedAuction(
   const { id, make, model, year, kilometres, fuelType, city, state, owners } =
     auction.vehicle;
 
-  function uploadArtwork(fileName: string): Promise<MediaItem> {
-    const file = createReadStream(
-      path.join(path.dirname(PHOTO_PATH), fileName),
-    );
-    return operator.api.sendRequest('POST', `/vehicles/${id}/media`, {
-      multipart: { file },
-    });
-  }
-
-  const dentPhoto = await uploadArtwork('classic-red-engine.webp');
-  await uploadArtwork('classic-black.mp4');
+  const dentPhoto = await uploadMedia(
+    operator,
+    id,
+    getArtworkPath('classic-red-engine.webp'),
+  );
+  await uploadMedia(operator, id, VIDEO_PATH);
   await operator.api.put(`/vehicles/${id}`, {
     make,
     model,

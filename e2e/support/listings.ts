@@ -1,32 +1,12 @@
-import path from 'node:path';
+import type { Locator, Page } from '@playwright/test';
 
-import type { Page } from '@playwright/test';
+import { chooseOption, clickButton, fillField, fillFields } from './controls';
 
-export const VIDEO_PATH = getArtworkPath('classic-black.mp4');
-
-export function getArtworkPath(fileName: string): string {
-  return path.join(__dirname, '../../server/dev/artwork', fileName);
-}
-
-export async function clickButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
-}
-
-export async function chooseOption(page: Page, name: string): Promise<void> {
-  await page.getByRole('radio', { name, exact: true }).click();
-}
-
-export async function fillField(
-  page: Page,
-  name: string,
-  text: string,
-): Promise<void> {
-  await page.getByRole('textbox', { name, exact: true }).fill(text);
-}
+export const MEDIA_UPLOAD_PATH = /^\/vehicles\/[^/]+\/media$/;
 
 export async function openMyListings(
   page: Page,
-  status: string,
+  status: 'Live' | 'Scheduled' | 'Closed' | 'Cancelled',
 ): Promise<void> {
   await page.getByRole('tab', { name: 'My listings' }).click();
   await chooseOption(page, status);
@@ -39,11 +19,13 @@ export async function completeVehicleStep(
 ): Promise<void> {
   await clickButton(page, 'New listing');
   await chooseOption(page, 'Royal Enfield');
-  await fillField(page, 'Model', model);
-  await fillField(page, 'Year', '2021');
-  await fillField(page, 'Kilometres', '18400');
-  await fillField(page, 'City', 'Pune');
-  await fillField(page, 'State', 'Maharashtra');
+  await fillFields(page, {
+    Model: model,
+    Year: '2021',
+    Kilometres: '18400',
+    City: 'Pune',
+    State: 'Maharashtra',
+  });
   await clickButton(page, 'Next: photos');
 }
 
@@ -58,6 +40,11 @@ export async function addFromLibrary(
     `Add ${kind === 'photo' ? 'photos' : 'a video'} from the library`,
   );
   await (await fileChooser).setFiles(filePaths);
+}
+
+/** Locates the first photo once its upload has finished. */
+export function getCoverPhoto(page: Page): Locator {
+  return page.getByRole('button', { name: 'Photo 1, cover' });
 }
 
 export async function enterPrices(page: Page): Promise<void> {

@@ -1,18 +1,58 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import type { ErrorBody } from '../../src/services/generatedApi';
 
-function matchPath(path: string): (url: URL) => boolean {
-  return url => url.pathname === path;
+type PathPattern = string | RegExp;
+
+function matchPath(path: PathPattern): (url: URL) => boolean {
+  return ({ pathname }) =>
+    typeof path === 'string' ? pathname === path : path.test(pathname);
 }
 
-/** Leaves later requests to path without a response. */
-export async function stallRequests(page: Page, path: string): Promise<void> {
+/** Runs in the page. */
+function disableRequestTimeout(): void {
+  Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set() {} });
+}
+
+/** Leaves later requests to path pending for the rest of the test, with no timeout. */
+export async function stallRequests(
+  page: Page,
+  path: PathPattern,
+): Promise<void> {
+  await page.evaluate(disableRequestTimeout);
+  await page.addInitScript(disableRequestTimeout);
   await page.route(matchPath(path), () => {});
 }
 
+/** Fails the connection of the next request to path before it reaches the server. */
+export async function abortNextRequest(
+  page: Page,
+  path: PathPattern,
+): Promise<void> {
+  await page.route(matchPath(path), route => route.abort(), { times: 1 });
+}
+
+/** Lets the next write to path reach the server, then fails its connection. */
+export async function dropNextResponse(
+  page: Page,
+  path: PathPattern,
+): Promise<void> {
+  let hasDroppedResponse = false;
+  await page.route(matchPath(path), async route => {
+    if (hasDroppedResponse || route.request().method() === 'GET') {
+      return route.fallback();
+    }
+    hasDroppedResponse = true;
+    await route.fetch();
+    await route.abort();
+  });
+}
+
 /** Answers later requests to path with 503. */
-export async function failRequests(page: Page, path: string): Promise<void> {
+export async function failRequests(
+  page: Page,
+  path: PathPattern,
+): Promise<void> {
   const json: ErrorBody = {
     code: 'service_unavailable',
     message: 'MotoBoli is busy right now. Please try again.',
@@ -21,6 +61,12 @@ export async function failRequests(page: Page, path: string): Promise<void> {
   await page.route(matchPath(path), route =>
     route.fulfill({ status: 503, json }),
   );
+}
+
+/** Takes the page offline and waits for the offline banner. */
+export async function disconnectNetwork(page: Page): Promise<void> {
+  await page.context().setOffline(true);
+  await expect(page.getByText('You are offline.')).toBeVisible();
 }
 
 /** Restarts the app with every connection to the realtime socket refused. */

@@ -1,5 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import { fillFields } from './controls';
+
 type PartnerQueueName = 'Pending' | 'Verified' | 'Rejected' | 'Suspended';
 type RequestQueueName = 'Transfers' | 'Withdrawals' | 'Sales' | 'Deletions';
 
@@ -23,7 +25,7 @@ export async function openRequests(
 }
 
 /** A queue keeps the rows of earlier tests and renders only those near the viewport. */
-export async function scrollToQueueCard(
+async function scrollToQueueCard(
   page: Page,
   businessName: string,
 ): Promise<Locator> {
@@ -44,7 +46,7 @@ export async function scrollToQueueCard(
   return card;
 }
 
-export async function pressCardButton(
+export async function clickCardButton(
   page: Page,
   businessName: string,
   buttonName: string,
@@ -53,14 +55,12 @@ export async function pressCardButton(
   await card.getByRole('button', { name: buttonName, exact: true }).click();
 }
 
-/** Fills in the open dialog's fields by label, then presses its confirm button. */
+/** Fills in the open dialog's fields by label, then clicks its confirm button. */
 export async function submitDialog(
   page: Page,
   confirmLabel: string,
   fieldValues: Record<string, string> = {},
 ): Promise<void> {
-  for (const [name, value] of Object.entries(fieldValues)) {
-    await page.getByRole('textbox', { name, exact: true }).fill(value);
-  }
+  await fillFields(page, fieldValues);
   await page.getByRole('button', { name: confirmLabel }).click();
 }

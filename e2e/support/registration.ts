@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { createUniqueEmail } from './accounts';
+import { fillFields } from './controls';
 
 export const LONG_DETAILS = {
   fullName: 'Venkatanarasimha Rajuvaripeta Subramaniam',
@@ -24,9 +25,7 @@ export async function fillRegistration(
     ...overrides,
   };
   await page.getByRole('button', { name: 'Register' }).click();
-  for (const [name, value] of Object.entries(fieldValues)) {
-    await page.getByRole('textbox', { name }).fill(value);
-  }
+  await fillFields(page, fieldValues);
 }
 
 export async function submitRegistration(page: Page): Promise<void> {

@@ -1,11 +1,18 @@
 import type { FrameLocator, Locator, Page } from '@playwright/test';
 
 import type { BankAccount } from '../../src/services/generatedApi';
+import { fillFields } from './controls';
 
 export const BANK_ACCOUNT: BankAccount = {
   accountHolder: 'Joshi Motors',
   accountNumber: '50100012345678',
   ifsc: 'HDFC0001234',
+};
+
+export const BANK_ACCOUNT_FIELDS = {
+  'Account holder': BANK_ACCOUNT.accountHolder,
+  'Account number': BANK_ACCOUNT.accountNumber,
+  IFSC: BANK_ACCOUNT.ifsc,
 };
 
 export async function openWallet(page: Page): Promise<void> {
@@ -39,16 +46,10 @@ export async function reviewWithdrawal(
   page: Page,
   amount: number,
 ): Promise<void> {
-  await page
-    .getByRole('textbox', { name: 'Amount to withdraw' })
-    .fill(String(amount));
-  await page
-    .getByRole('textbox', { name: 'Account holder' })
-    .fill(BANK_ACCOUNT.accountHolder);
-  await page
-    .getByRole('textbox', { name: 'Account number' })
-    .fill(BANK_ACCOUNT.accountNumber);
-  await page.getByRole('textbox', { name: 'IFSC' }).fill(BANK_ACCOUNT.ifsc);
+  await fillFields(page, {
+    'Amount to withdraw': String(amount),
+    ...BANK_ACCOUNT_FIELDS,
+  });
   await page.getByRole('button', { name: 'Review withdrawal' }).click();
 }
 

@@ -1,0 +1,3 @@
+export const SECONDS_PER_HOUR = 3_600;
+export const SECONDS_PER_DAY = 24 * SECONDS_PER_HOUR;
+export const SECONDS_PER_WEEK = 7 * SECONDS_PER_DAY;
