@@ -13,6 +13,7 @@ from motoboli.auth.codes import delete_expired_codes
 from motoboli.auth.sessions import delete_expired_sessions
 from motoboli.context import AppContext
 from motoboli.core.errors import DatabaseUnavailableError
+from motoboli.core.tasks import cancel_tasks
 from motoboli.deletion.jobs import erase_due_accounts
 from motoboli.idempotency.service import delete_expired_keys
 from motoboli.mail.jobs import deliver_outbox
@@ -55,30 +56,20 @@ class JobScheduler:
     def __init__(self, context: AppContext) -> None:
         self._context = context
         self._locks = {job: asyncio.Lock() for job in JOB_INTERVAL_SECONDS}
+        self._tasks: dict[Job, asyncio.Task[None]] = {}
 
     @asynccontextmanager
     async def run_in_background(self) -> AsyncIterator[None]:
-        scheduler = AsyncIOScheduler(timezone=UTC)
+        scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
         for job, seconds in JOB_INTERVAL_SECONDS.items():
-            scheduler.add_job(
-                self._run_job_if_idle,
-                "interval",
-                args=[job],
-                name=job.__name__,
-                seconds=seconds,
-                misfire_grace_time=None,
-                # The second instance returns at once; APScheduler would log a warning instead.
-                max_instances=2,
-            )
+            scheduler.add_job(self._start_job_if_idle, "interval", args=[job], seconds=seconds)
         scheduler.start()
         try:
             yield
         finally:
             scheduler.shutdown()
-            # shutdown() cancels the running jobs on the next loop iteration; wait for them.
-            await asyncio.sleep(0)
-            for lock in self._locks.values():
-                await lock.acquire()
+            await asyncio.sleep(0)  # shutdown() takes effect on the next loop iteration.
+            await cancel_tasks(self._tasks.values())
 
     async def run_all_jobs(self) -> None:
         """Run each job once, after any run of it that is in progress."""
@@ -86,13 +77,15 @@ class JobScheduler:
             async with lock:
                 await job(self._context)
 
-    async def _run_job_if_idle(self, job: Job) -> None:
-        if self._locks[job].locked():
-            return
+    async def _start_job_if_idle(self, job: Job) -> None:
+        if job not in self._tasks or self._tasks[job].done():
+            self._tasks[job] = asyncio.create_task(self._run_job(job))
+
+    async def _run_job(self, job: Job) -> None:
         try:
             async with self._locks[job]:
                 await job(self._context)
         except DatabaseUnavailableError:
             logger.warning("%s did not finish: the database is unavailable", job.__name__)
-        except asyncio.CancelledError:
-            logger.info("%s was cancelled by shutdown", job.__name__)
+        except Exception:
+            logger.exception("%s failed", job.__name__)

@@ -8,6 +8,7 @@ from uuid import UUID
 
 from motoboli.core.database import CONNECT_TIMEOUT_SECONDS, CONNECTION_ERRORS, open_connection
 from motoboli.core.errors import DatabaseUnavailableError
+from motoboli.core.tasks import cancel_tasks
 from motoboli.realtime.hub import Command, EventHub
 from motoboli.realtime.schemas import ConnectionEvent
 from motoboli.realtime.service import Channel
@@ -31,8 +32,7 @@ class EventListener:
         try:
             yield
         finally:
-            task.cancel()
-            await asyncio.wait([task])
+            await cancel_tasks([task])
 
     async def _listen_forever(self) -> None:
         while True:
