@@ -1,5 +1,7 @@
 """The release entry point, which `motoboli serve` runs."""
 
+import gc
+
 from starlette.types import ASGIApp
 
 from motoboli.app import create_app
@@ -13,6 +15,8 @@ from motoboli.core.signing import Signer
 from motoboli.mail.smtp import SmtpMailSender
 from motoboli.media.storage import DirectoryMediaStorage
 
+GC_ALLOCATION_THRESHOLD = 20_000
+
 
 def create_release_app() -> ASGIApp:
     settings = ReleaseSettings()
@@ -24,5 +28,9 @@ def create_release_app() -> ASGIApp:
         payment_gateway=BankTransferGateway(settings, Signer(settings.secret_key)),
         media_storage=DirectoryMediaStorage(settings.media_directory),
     )
+    app = create_app(settings, adapters)
+    # With the default settings, the garbage collector takes about a tenth of each request's time.
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     # Wrapped outside FastAPI's error middleware, so that a 500 response is logged too.
-    return AccessLogMiddleware(HttpsOnlyMiddleware(create_app(settings, adapters)))
+    return AccessLogMiddleware(HttpsOnlyMiddleware(app))

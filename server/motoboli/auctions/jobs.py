@@ -1,3 +1,4 @@
+import asyncio
 import logging
 from collections.abc import Awaitable, Callable
 from datetime import datetime
@@ -7,12 +8,14 @@ from sqlalchemy import ColumnElement
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from motoboli.auctions import service
-from motoboli.auctions.locks import lock_next_auction
+from motoboli.auctions.locks import LOCK_NEXT_AUCTION
 from motoboli.auctions.models import IS_LIVE, IS_OPEN, IS_SCHEDULED, Auction
 from motoboli.auctions.rules import CLOSING_REMINDER_WINDOW
 from motoboli.context import AppContext
 
 logger = logging.getLogger(__name__)
+
+CONCURRENT_TRANSITION_COUNT = 4
 
 Transition = Callable[[AsyncSession, Auction, datetime], Awaitable[None]]
 
@@ -44,18 +47,29 @@ async def _apply_to_auctions(
     PostgreSQL evaluates is_due on the locked row, so an auction that a bid has just extended is
     not selected. One auction's failure does not block the others; the next run retries it.
     """
+    statement = LOCK_NEXT_AUCTION.where(is_due)
     failed_ids: list[UUID] = []
-    while True:
+
+    async def process_next_auction() -> bool:
         auction_id = None
         try:
             async with context.database.begin_transaction() as session:
-                auction = await lock_next_auction(session, is_due, failed_ids)
-                if auction is None:
-                    return
-                auction_id = auction.id
-                await transition(session, auction, context.clock.now())
+                if auction := await session.scalar(statement, {"excluded_ids": failed_ids}):
+                    auction_id = auction.id
+                    await transition(session, auction, context.clock.now())
         except Exception:
             if auction_id is None:
                 raise
             logger.exception("%s failed for auction %s", transition.__name__, auction_id)
             failed_ids.append(auction_id)
+        return auction_id is not None
+
+    async def process_remaining_auctions() -> None:
+        while await process_next_auction():
+            pass
+
+    # Most runs find nothing, and end after one query.
+    if await process_next_auction():
+        await asyncio.gather(
+            *(process_remaining_auctions() for _ in range(CONCURRENT_TRANSITION_COUNT))
+        )

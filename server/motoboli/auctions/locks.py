@@ -1,9 +1,8 @@
 """Locking reads. A transaction locks at most one auction, before any wallet."""
 
-from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, select
+from sqlalchemy import all_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from motoboli.auctions.models import IS_OPEN, Auction
@@ -15,6 +14,13 @@ LOCK_AUCTIONS = (
     .execution_options(populate_existing=True)
 )
 LOCK_AUCTION = LOCK_AUCTIONS.where(Auction.id == bindparam("auction_id"))
+# Locks one auction that no other transaction has locked.
+LOCK_NEXT_AUCTION = (
+    LOCK_AUCTIONS.where(Auction.id != all_(bindparam("excluded_ids")))
+    .order_by(Auction.end_at)
+    .limit(1)
+    .with_for_update(key_share=True, of=Auction, skip_locked=True)
+)
 
 
 async def lock_auction(session: AsyncSession, auction_id: UUID) -> Auction:
@@ -27,16 +33,3 @@ async def lock_auction(session: AsyncSession, auction_id: UUID) -> Auction:
 async def lock_open_auction_of_vehicle(session: AsyncSession, vehicle_id: UUID) -> Auction | None:
     auctions = await session.scalars(LOCK_AUCTIONS.where(Auction.vehicle_id == vehicle_id, IS_OPEN))
     return auctions.one_or_none()
-
-
-async def lock_next_auction(
-    session: AsyncSession, condition: ColumnElement[bool], excluded_ids: Collection[UUID]
-) -> Auction | None:
-    """Lock one auction that satisfies condition and that no other transaction has locked."""
-    statement = (
-        LOCK_AUCTIONS.where(condition, Auction.id.not_in(excluded_ids))
-        .order_by(Auction.end_at)
-        .limit(1)
-        .with_for_update(key_share=True, of=Auction, skip_locked=True)
-    )
-    return (await session.scalars(statement)).one_or_none()

@@ -66,7 +66,7 @@ class Auction(Base):
     closed_at: Mapped[datetime | None]
     cancellation_reason: Mapped[str | None]
     is_reminder_sent: Mapped[bool] = mapped_column(default=False)
-    # Increases with every change that all partners can see.
+    # Increases with every change to this row that all partners can see.
     version: Mapped[int] = mapped_column(default=0)
     created_by: Mapped[UUID] = mapped_column(ForeignKey("partners.id"))
 

@@ -14,7 +14,7 @@ from motoboli.bids.models import Bid, BidStatus
 from motoboli.bids.rules import Offer, check_bid_allowed, check_funds, resolve_offer
 from motoboli.bids.schemas import BidRequest
 from motoboli.core.clock import Clock
-from motoboli.core.queries import has_status
+from motoboli.core.queries import execute_without_orm, has_status
 from motoboli.idempotency.service import claim_idempotency_key
 from motoboli.notifications.service import notify_partners
 from motoboli.partners.models import Partner, PartnerStatus
@@ -28,7 +28,6 @@ DEMOTE_LEADING_BID = (
     .where(Bid.auction_id == bindparam("target_auction_id"))
     .where(has_status(Bid.status, BidStatus.LEADING))
     .values(status=BidStatus.OUTBID)
-    .execution_options(synchronize_session=False)
 )
 
 
@@ -67,7 +66,7 @@ async def apply_offer(
         leader_maximum=await _get_effective_maximum(session, auction),
     )
     price = resolution.price
-    await session.execute(DEMOTE_LEADING_BID, {"target_auction_id": auction.id})
+    await execute_without_orm(session, DEMOTE_LEADING_BID, {"target_auction_id": auction.id})
     if resolution.does_offer_lead:
         bid = Bid(id=bid_id, partner_id=partner_id, amount=price, status=BidStatus.LEADING)
         _append_bids(session, auction, [bid], now)

@@ -7,6 +7,7 @@ from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from motoboli.core.queries import execute_without_orm
 from motoboli.idempotency.errors import IdempotencyConflictError
 from motoboli.idempotency.models import IdempotencyKey
 from motoboli.idempotency.schemas import IdempotentRequest
@@ -36,8 +37,7 @@ async def claim_idempotency_key(
     identity = {"partner_id": partner_id, "route": route, "key": request.idempotency_key}
     request_hash = sha256(request.model_dump_json().encode()).digest()
     values = {"request_hash": request_hash, "resource_id": new_claim.resource_id, "created_at": now}
-    connection = await session.connection()
-    insertion = await connection.execute(INSERT_KEY, identity | values)
+    insertion = await execute_without_orm(session, INSERT_KEY, identity | values)
     if insertion.rowcount == 1:
         return new_claim
 

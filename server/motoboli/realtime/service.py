@@ -54,4 +54,4 @@ def _send_pending_messages(session: Session) -> None:
     """Send all the messages of a transaction in one statement."""
     if messages := session.info.pop(PENDING_MESSAGES_KEY, None):
         channels, payloads = zip(*messages, strict=True)
-        session.execute(NOTIFY_CHANNELS, {"channels": channels, "payloads": payloads})
+        session.connection().execute(NOTIFY_CHANNELS, {"channels": channels, "payloads": payloads})
