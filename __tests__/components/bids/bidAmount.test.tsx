@@ -88,6 +88,15 @@ describe('confirm step', () => {
     expect(screen.getByText('29% below market value')).toBeOnTheScreen();
   });
 
+  it('shows the deposit and the amount left to pay', async () => {
+    await renderBidSheet();
+
+    await reviewBid();
+
+    expect(screen.getByText('₹5,000')).toBeOnTheScreen();
+    expect(screen.getByText('₹45,000')).toBeOnTheScreen();
+  });
+
   it('warns about an amount with an extra zero', async () => {
     await renderBidSheet();
     await typeText('Bid amount', '500000');

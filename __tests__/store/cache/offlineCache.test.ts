@@ -1,10 +1,13 @@
 import { api } from '../../../src/services/api';
+import { NEW_DRAFT_ID } from '../../../src/services/listing/listingDraft';
+import { toVehicleValues } from '../../../src/services/listing/vehicleForm';
 import {
   MAXIMUM_ENTRY_COUNT,
   responseCached,
   selectCachedData,
 } from '../../../src/store/cache/offlineCacheSlice';
 import type { AppStore } from '../../../src/store/createStore';
+import { draftEdited } from '../../../src/store/listing/listingDraftsSlice';
 import { selectPartner } from '../../../src/store/session/accountSlice';
 import {
   signOut,
@@ -22,6 +25,7 @@ import {
 import { buildAuction } from '../../support/factories/auctions';
 import { buildPage } from '../../support/factories/pages';
 import { buildPartner } from '../../support/factories/partners';
+import { buildVehicle } from '../../support/factories/vehicles';
 import { createFakeDevice, type FakeDevice } from '../../support/fakeDevice';
 import { createTestContext } from '../../support/testContext';
 import { advanceTime, flushUpdates } from '../../support/timers';
@@ -81,6 +85,32 @@ it("erases the account's data from storage at sign-out", async () => {
   await store.dispatch(signOut());
 
   expect(device.keyValueStorage.getStoredText()).not.toMatch(/Asha|Enfield/);
+});
+
+it('erases a listing draft from storage at sign-out', async () => {
+  const { store, device } = await createContextWithSavedData();
+  const vehicle = toVehicleValues(buildVehicle({ model: 'Shine' }));
+  store.dispatch(draftEdited({ draftId: NEW_DRAFT_ID, values: { vehicle } }));
+
+  await store.dispatch(signOut());
+
+  expect(device.keyValueStorage.getStoredText()).not.toContain('Shine');
+});
+
+it('keeps bank details out of storage', async () => {
+  const { store, fakeApi, device } = await createContextWithSavedData();
+  fakeApi.setResponse('GET /withdrawals/saved-account', {
+    account: {
+      accountHolder: 'Asha Kulkarni',
+      accountNumber: '000098765432',
+      ifsc: 'HDFC0001234',
+    },
+  });
+
+  await store.dispatch(api.endpoints.getSavedBankAccount.initiate());
+  await advanceTime(5_000);
+
+  expect(device.keyValueStorage.getStoredText()).not.toContain('000098765432');
 });
 
 describe('writes to storage', () => {
