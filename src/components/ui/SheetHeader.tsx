@@ -22,19 +22,21 @@ export function SheetHeader({
   return (
     <Column gap="lg" style={styles.header}>
       <View style={styles.handle} />
-      <Row gap="md">
-        <Column flex={1}>
-          <Text role="heading" variant="heading">
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text variant="small" tone="muted" numberOfLines={2}>
-              {subtitle}
+      <Column gap="xs">
+        <Row gap="md">
+          <Column flex={1}>
+            <Text role="heading" variant="heading">
+              {title}
             </Text>
-          ) : null}
-        </Column>
-        {trailing}
-      </Row>
+          </Column>
+          {trailing}
+        </Row>
+        {subtitle ? (
+          <Text variant="small" tone="muted" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </Column>
     </Column>
   );
 }

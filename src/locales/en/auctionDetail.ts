@@ -6,8 +6,8 @@ export const auctionDetail = {
     basePrice: 'Base price',
     marketValue: 'Market value',
     bidCount_zero: 'No bids',
-    bidCount_one: '{{count}} bid',
-    bidCount_other: '{{count}} bids',
+    bidCount_one: '{{count}}\u00a0bid',
+    bidCount_other: '{{count}}\u00a0bids',
     progress: 'Price between base price and market value',
   },
   schedule: {

@@ -40,7 +40,10 @@ export const bidding = {
     available: 'Available balance',
     balanceLoading: '…',
     balanceFailed: 'Could not load',
-    leftToPay: { single: 'Left to pay if you win', proxy: 'Most left to pay' },
+    leftToPay: {
+      single: 'Left to pay if you win',
+      proxy: 'Left to pay, at most',
+    },
   },
   confirm: {
     belowMarket: '{{percent}}% below market value',
