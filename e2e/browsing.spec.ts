@@ -68,7 +68,6 @@ test('a partner watches an upcoming auction, is notified when it opens and remov
   await expect(page.getByText('Bidding is open')).toBeVisible();
   await expect(getAuctionCard(page)).toContainText('left');
 
-  await page.getByRole('button', { name: 'Dismiss' }).click();
   await page.getByRole('button', { name: 'Remove from watchlist' }).click();
   await expect(page.getByText('Nothing on your watchlist')).toBeVisible();
 });

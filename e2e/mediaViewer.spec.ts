@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { openAuction } from './support/bidding';
-import { test as baseTest, expect } from './support/fixtures';
+import { expect, test as baseTest } from './support/fixtures';
 import { createInspectedAuction } from './support/inspectedAuction';
 
 const test = baseTest.extend({

@@ -11,7 +11,7 @@ import {
 } from '../support/auctionOverrides';
 import { openAuction, openSearchResult } from '../support/bidding';
 import { captureScreen } from '../support/captureScreen';
-import { test as baseTest, expect } from '../support/fixtures';
+import { expect, test as baseTest } from '../support/fixtures';
 import {
   disconnectNetwork,
   failRequests,

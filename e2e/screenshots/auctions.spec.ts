@@ -1,6 +1,6 @@
 import { getAuctionCard, getFirstAuctionCard } from '../support/auctionLists';
 import { captureScreen } from '../support/captureScreen';
-import { test as baseTest, expect } from '../support/fixtures';
+import { expect, test as baseTest } from '../support/fixtures';
 import {
   disconnectNetwork,
   failRequests,

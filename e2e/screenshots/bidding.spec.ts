@@ -1,4 +1,4 @@
-import type { Page, Route } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import type { ErrorCode } from '../../src/services/generatedApi';
 import { placeBid, setProxyBid } from '../support/auctions';
@@ -13,6 +13,7 @@ import {
 } from '../support/bidding';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
+import { stallRequests } from '../support/network';
 import { SEEDED_MODELS } from '../support/seededModels';
 
 async function captureSheet(
@@ -100,8 +101,7 @@ test('request without a response', async ({ createPartner, openApp }) => {
   const page = await openApp(await createPartner());
   await openSearchResult(page, SEEDED_MODELS.outbid);
   await expect(page.getByRole('img', { name: 'The price rose' })).toBeVisible();
-  const pendingRoutes: Route[] = [];
-  await page.route(BIDS_PATH, route => pendingRoutes.push(route));
+  const pendingRoutes = await stallRequests(page, BIDS_PATH);
   await submitBid(page, 70_000);
   await captureSheet(page, 'Confirm your bid', 'submitting');
 

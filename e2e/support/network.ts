@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Page, type Route } from '@playwright/test';
 
 import type { ErrorBody } from '../../src/services/generatedApi';
 
@@ -14,14 +14,19 @@ function disableRequestTimeout(): void {
   Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set() {} });
 }
 
-/** Leaves later requests to path pending for the rest of the test, with no timeout. */
+/**
+ * Leaves later requests to path pending, with no timeout.
+ * Each of them is appended to the returned array.
+ */
 export async function stallRequests(
   page: Page,
   path: PathPattern,
-): Promise<void> {
+): Promise<Route[]> {
+  const pendingRoutes: Route[] = [];
   await page.evaluate(disableRequestTimeout);
   await page.addInitScript(disableRequestTimeout);
-  await page.route(matchPath(path), () => {});
+  await page.route(matchPath(path), route => pendingRoutes.push(route));
+  return pendingRoutes;
 }
 
 /** Fails the connection of the next request to path before it reaches the server. */
