@@ -17,7 +17,7 @@ import { getTestTime, TEST_TIME } from './timers';
 /** A method and a path, in which `*` matches one segment: 'GET /auctions/*'. */
 export type Route = `${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`;
 
-export interface RecordedRequest {
+interface RecordedRequest {
   route: string;
   params: Record<string, unknown>;
   body: unknown;

@@ -4,7 +4,7 @@ import type { RealtimeEvent } from '../../src/services/generatedApi';
 import type { RealtimeSocket } from '../../src/services/realtimeConnection';
 import { flushUpdates } from './timers';
 
-export class FakeSocket implements RealtimeSocket {
+class FakeSocket implements RealtimeSocket {
   onopen: RealtimeSocket['onopen'] = null;
   onmessage: RealtimeSocket['onmessage'] = null;
   onclose: RealtimeSocket['onclose'] = null;

@@ -1,4 +1,4 @@
-export type CheckoutLinkKind = 'page' | 'external' | 'blocked';
+type CheckoutLinkKind = 'page' | 'external' | 'blocked';
 
 const EXTERNAL_SCHEMES = ['upi', 'tel'];
 

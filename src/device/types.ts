@@ -58,7 +58,7 @@ export interface MediaPickerOptions {
   selectionLimit: number;
 }
 
-export type MediaPickerResult =
+type MediaPickerResult =
   | { status: 'picked'; items: LocalMedia[] }
   | { status: 'cancelled' }
   | { status: 'denied' }
@@ -101,7 +101,6 @@ export interface VideoPlayerProps {
   accessibilityLabel: string;
   style?: StyleProp<ViewStyle>;
   onLoad?: () => void;
-  onEnd?: () => void;
   onError: () => void;
 }
 

@@ -22,7 +22,7 @@ it('plays uri with the platform controls', () => {
 });
 
 it('passes the playback callbacks to the player', () => {
-  const callbacks = { onLoad: jest.fn(), onEnd: jest.fn(), onError: jest.fn() };
+  const callbacks = { onLoad: jest.fn(), onError: jest.fn() };
 
   render(
     <NativeVideoPlayer

@@ -23,7 +23,7 @@ export interface AcceptedSubmission extends BidAttempt {
   responseAuction?: AuctionDetail;
 }
 
-export interface RejectedSubmission extends BidAttempt {
+interface RejectedSubmission extends BidAttempt {
   status: 'rejected';
   error: ResponseError;
 }

@@ -12,7 +12,7 @@ import {
   type UploadCounts,
 } from '../../store/listing/uploadsSlice';
 
-export interface MediaGroup {
+interface MediaGroup {
   /** On the server. The first photo is the cover. */
   items: MediaItem[];
   uploads: Upload[];

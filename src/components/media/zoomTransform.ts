@@ -6,7 +6,7 @@ export interface Point {
 }
 
 /** x and y are the offset of the photo's centre from the centre of the frame. */
-export interface ZoomTransform extends Point {
+interface ZoomTransform extends Point {
   scale: number;
 }
 

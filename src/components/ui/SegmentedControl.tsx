@@ -6,7 +6,7 @@ import { CountBadge } from './CountBadge';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
 
-export interface SegmentOption<Value extends string> {
+interface SegmentOption<Value extends string> {
   value: Value;
   label: string;
   hasDot?: boolean;

@@ -9,7 +9,7 @@ import { getForegroundColor, type ForegroundTone } from '../../theme/themes';
 import type { FontWeight, TextVariant } from '../../theme/typography';
 import { useTheme } from '../../theme/useTheme';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   tone?: ForegroundTone;
   weight?: FontWeight;

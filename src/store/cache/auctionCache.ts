@@ -27,7 +27,7 @@ type AuctionData = AuctionSummary | { pages: { items: AuctionSummary[] }[] };
 type AuctionUpdate = Pick<AuctionSummary, 'id'> & Partial<AuctionSummary>;
 
 /** queryData must belong to one of AUCTION_ENDPOINTS. */
-export function extractAuctions(queryData: unknown): AuctionSummary[] {
+function extractAuctions(queryData: unknown): AuctionSummary[] {
   if (queryData === undefined) {
     return [];
   }

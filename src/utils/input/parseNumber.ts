@@ -1,6 +1,6 @@
 import { normalizeDigits } from './normalizeInput';
 
-export type ParsedNumber =
+type ParsedNumber =
   | { status: 'valid'; value: number }
   | { status: 'empty' | 'fraction' | 'invalid' };
 

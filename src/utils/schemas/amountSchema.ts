@@ -7,7 +7,7 @@ import { parseAmount } from '../input/parseNumber';
 /** The largest amount that the API accepts in any field. */
 export const MAXIMUM_AMOUNT = 10_000_000;
 
-export interface AmountLimits {
+interface AmountLimits {
   minimum?: number;
   maximum?: number;
 }
