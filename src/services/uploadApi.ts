@@ -24,7 +24,8 @@ export const uploadApi = api.injectEndpoints({
         const { abortController, onProgress } = arg;
         const body = new FormData();
         body.append('idempotencyKey', arg.idempotencyKey);
-        body.append('file', arg.filePart);
+        // React Native also accepts { uri, name, type }, which the DOM's FormData type omits.
+        body.append('file', arg.filePart as Blob);
 
         let hasTimedOut = false;
         let timer = setTimeout(abortOnTimeout, REQUEST_TIMEOUT_MS);
