@@ -1,3 +1,6 @@
+import { fundWallet } from './support/accounts';
+import { confirmBid, openAuction, submitBid } from './support/bidding';
+import { clickButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import {
   finishCheckout,
@@ -22,4 +25,25 @@ test('cancelling a deletion request allows top-ups again', async ({
   await finishCheckout(page, 'Confirm payment');
 
   await expect(getAvailableBalance(page)).toHaveText(/₹10,000$/);
+});
+
+test('cancelling a deletion request from the bid sheet allows the bid', async ({
+  createAuction,
+  createPartner,
+  openApp,
+}) => {
+  await createAuction();
+  const partner = await createPartner({ balance: 0 });
+  await partner.api.post('/deletion-requests');
+  const page = await openApp(partner);
+  await openAuction(page);
+  await submitBid(page, 52_000);
+
+  await clickButton(page, 'View deletion request');
+  await clickButton(page, 'Cancel deletion request');
+  await clickButton(page, 'Review bid');
+  await fundWallet(partner, 10_000);
+  await confirmBid(page);
+
+  await expect(page.getByText('You are leading at ₹52,000.')).toBeVisible();
 });

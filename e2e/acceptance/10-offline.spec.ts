@@ -16,5 +16,5 @@ test('acceptance check 10: airplane mode disables Bid and shows a banner', async
   await expect(
     page.getByRole('button', { name: 'Bid ₹50,000' }),
   ).toBeDisabled();
-  await expect(page.getByText('Connect to the internet to bid.')).toBeVisible();
+  await expect(page.getByText('Reconnect to bid.')).toBeVisible();
 });

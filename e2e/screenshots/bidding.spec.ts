@@ -117,7 +117,8 @@ const ERROR_MESSAGES: Partial<Record<ErrorCode, string>> = {
   closed: 'This auction has closed.',
   already_leading: 'You are already leading',
   not_verified: 'Only verified trade partners can do this.',
-  deletion_pending: 'Cancel your deletion request to bid again.',
+  deletion_pending:
+    'You have asked us to delete your data. Cancel that request in Profile to continue.',
 };
 
 for (const [code, message] of Object.entries(ERROR_MESSAGES)) {

@@ -85,7 +85,7 @@ describe('a rejected bid', () => {
     ['closed', 'Done'],
     ['already_leading', 'Set an auto-bid'],
     ['not_verified', 'Done'],
-    ['deletion_pending', 'Done'],
+    ['deletion_pending', 'View deletion request'],
   ] as const)(
     'shows the message and next action for %s',
     async (code, name) => {

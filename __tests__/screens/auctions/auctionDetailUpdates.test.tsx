@@ -90,7 +90,7 @@ it('disables Bid offline, with the reason', async () => {
   await disconnectNetwork(context);
 
   expect(screen.getByLabelText('Bid ₹50,000')).toBeDisabled();
-  expect(screen.getByText('Connect to the internet to bid.')).toBeOnTheScreen();
+  expect(screen.getByText('Reconnect to bid.')).toBeOnTheScreen();
 });
 
 it("shows no result between the closing event and the partner's own result", async () => {

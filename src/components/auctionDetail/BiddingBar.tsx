@@ -6,7 +6,7 @@ import { useIsOffline } from '../../hooks/useIsOffline';
 import type { AuctionDetail } from '../../services/generatedApi';
 import { formatRupees } from '../../utils/format/formatNumber';
 import type { BidMode } from '../bids/bidOffer';
-import { OfflineBidNote } from '../bids/OfflineBidNote';
+import { OfflineNote } from '../common/OfflineNote';
 import { BottomBar } from '../ui/BottomBar';
 import { Button } from '../ui/Button';
 import { Column } from '../ui/Column';
@@ -33,7 +33,7 @@ export function BiddingBar({
 
   return (
     <BottomBar>
-      {canBid && <OfflineBidNote />}
+      {canBid && <OfflineNote action="bid" />}
       {auction.isEndFinal && (
         <Text variant="captionStrong" tone="negative" align="center">
           {t('finalEnd')}

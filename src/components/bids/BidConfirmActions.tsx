@@ -6,10 +6,10 @@ import { useHasElapsed } from '../../hooks/time/useHasElapsed';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { spacing } from '../../theme/tokens';
 import { formatRupees } from '../../utils/format/formatNumber';
+import { OfflineNote } from '../common/OfflineNote';
 import { Button } from '../ui/Button';
 import { Column } from '../ui/Column';
 import { Row } from '../ui/Row';
-import { OfflineBidNote } from './OfflineBidNote';
 
 /** Confirm appears where Review was, so a double tap must not reach it. */
 export const DOUBLE_TAP_INTERVAL_MS = 350;
@@ -33,7 +33,7 @@ export function BidConfirmActions({
 
   return (
     <Column gap="sm" style={!acceptsTouches && styles.ignoreTouches}>
-      <OfflineBidNote />
+      <OfflineNote action="bid" />
       <Row gap="sm" align="stretch">
         <Button
           variant="secondary"

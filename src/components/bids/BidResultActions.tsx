@@ -6,9 +6,9 @@ import { useIsOffline } from '../../hooks/useIsOffline';
 import type { ResponseError } from '../../services/apiError';
 import type { AuctionDetail } from '../../services/generatedApi';
 import { formatRupees } from '../../utils/format/formatNumber';
+import { OfflineNote } from '../common/OfflineNote';
 import { Button, type ButtonProps } from '../ui/Button';
 import { Column } from '../ui/Column';
-import { OfflineBidNote } from './OfflineBidNote';
 import type { BidFlow } from './useBidFlow';
 import type { SubmissionResult } from './useBidSubmission';
 
@@ -24,7 +24,7 @@ export function BidResultActions(props: BidResultActionsProps): ReactElement {
 
   return (
     <Column gap="sm">
-      {props.result.status === 'unknown' && <OfflineBidNote />}
+      {props.result.status === 'unknown' && <OfflineNote action="bid" />}
       {actions.map((action, index) => (
         <Button
           key={index}
@@ -60,13 +60,22 @@ function useResultActions({
     };
   }
 
-  function openAddFunds(amount: number | undefined): void {
-    // The sheet reappears on return, when the balance in this result may be out of date.
+  /** The sheet reappears when its screen regains focus, and this result may be stale by then. */
+  function editOfferOnReturn(): void {
     const removeListener = navigation.addListener('focus', () => {
       removeListener();
       flow.editOffer();
     });
+  }
+
+  function openAddFunds(amount: number | undefined): void {
+    editOfferOnReturn();
     navigation.navigate('AddFunds', { amount, returnAuctionId: auction.id });
+  }
+
+  function openDataDeletion(): void {
+    editOfferOnReturn();
+    navigation.navigate('DataDeletion');
   }
 
   function getErrorActions({ code, details }: ResponseError): ButtonProps[] {
@@ -95,6 +104,11 @@ function useResultActions({
             icon: 'autorenew',
             onPress: () => flow.editOffer('proxy'),
           },
+          doneAction,
+        ];
+      case 'deletion_pending':
+        return [
+          { label: t('result.viewDeletionRequest'), onPress: openDataDeletion },
           doneAction,
         ];
       case 'closed':

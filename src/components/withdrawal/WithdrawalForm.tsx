@@ -10,6 +10,7 @@ import type { BankAccount, WalletSummary } from '../../services/generatedApi';
 import { formatRupees } from '../../utils/format/formatNumber';
 import { formatPhone } from '../../utils/text';
 import { ErrorBanner } from '../common/ErrorBanner';
+import { OfflineNote } from '../common/OfflineNote';
 import { UnsavedChangesGuard } from '../common/UnsavedChangesGuard';
 import { BottomBar } from '../ui/BottomBar';
 import { Button } from '../ui/Button';
@@ -76,9 +77,7 @@ export function WithdrawalForm({
       </ScrollContent>
       <BottomBar>
         {isOffline ? (
-          <Text variant="small" tone="muted" align="center">
-            {t('withdraw.offline')}
-          </Text>
+          <OfflineNote action="withdraw" />
         ) : (
           <ErrorBanner error={withdrawal.submitError} />
         )}

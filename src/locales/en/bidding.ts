@@ -11,7 +11,6 @@ export const bidding = {
     highestBid: 'Highest bid {{amount}} · {{model}}',
     basePrice: 'Base price {{amount}} · {{model}}',
   },
-  offline: 'Connect to the internet to bid.',
   amount: {
     modes: { single: 'Single bid', proxy: 'Auto-bid' },
     label: { single: 'Bid amount', proxy: 'Maximum amount' },
@@ -83,6 +82,7 @@ export const bidding = {
     changeAmount: 'Change amount',
     bidAgain: 'Bid again at {{amount}}',
     setProxyBid: 'Set an auto-bid',
+    viewDeletionRequest: 'View deletion request',
   },
   outcomes: {
     leading: {

@@ -38,6 +38,11 @@ export const common = {
     title: 'You are offline.',
     message: 'We will keep trying to connect.',
     savedData: 'Last updated {{time}}.',
+    notes: {
+      bid: 'Reconnect to bid.',
+      addFunds: 'Reconnect to add funds.',
+      withdraw: 'Reconnect to withdraw funds.',
+    },
   },
   callFailed: 'The call to {{phone}} was not started',
   unsavedChanges: {

@@ -13,9 +13,9 @@ export const deletion = {
       'We will erase it as soon as nothing is left to settle. You can still cancel.',
   },
   walletNote: {
-    title: 'Bidding and top-ups are paused',
+    title: 'While you wait',
     message:
-      'A balance, a pending payment or an unfinished purchase delays deletion. Our team will help you settle it within 30 days of your request.',
+      'You cannot bid or add funds. A balance, a pending payment or an unfinished purchase delays deletion. Our team will help you settle it within 30 days of your request.',
   },
   erased: {
     heading: 'What we erase',

@@ -71,7 +71,6 @@ export const wallet = {
     belowMinimumDeposit: 'A bid needs a deposit of at least {{amount}}.',
     pay: 'Pay',
     payAmount: 'Pay {{amount}}',
-    offline: 'Reconnect to add funds.',
     viewDeletionRequest: 'View deletion request',
   },
   checkout: {
@@ -115,7 +114,6 @@ export const wallet = {
       'Before the first payment to an account, our team calls you on {{phone}} to check it.',
     pendingNotice: '{{amount}} is already waiting to be sent to your bank.',
     review: 'Review withdrawal',
-    offline: 'Reconnect to withdraw funds.',
     emptyTitle: 'Nothing to withdraw',
     emptyMessage: 'You have no available balance right now.',
     heldMessage:

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { BackHeader } from '../../components/common/BackHeader';
+import { OfflineNote } from '../../components/common/OfflineNote';
 import { TopUpErrorBanner } from '../../components/topUp/TopUpErrorBanner';
 import { TopUpPresets } from '../../components/topUp/TopUpPresets';
 import { TopUpPreview } from '../../components/topUp/TopUpPreview';
@@ -13,7 +14,6 @@ import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollContent } from '../../components/ui/ScrollContent';
-import { Text } from '../../components/ui/Text';
 import { MAXIMUM_TOP_UP, MINIMUM_TOP_UP } from '../../config/topUps';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import type { RootScreenProps } from '../../navigation/types';
@@ -53,9 +53,7 @@ export function AddFundsScreen({
       </ScrollContent>
       <BottomBar>
         {isOffline ? (
-          <Text variant="small" tone="muted" align="center">
-            {t('addFunds.offline')}
-          </Text>
+          <OfflineNote action="addFunds" />
         ) : (
           <TopUpErrorBanner error={form.submitError} />
         )}

@@ -4,9 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { Text } from '../ui/Text';
 
-/** Gives the reason for a bid button that is disabled while offline. */
-export function OfflineBidNote(): ReactElement | null {
-  const { t } = useTranslation('bidding');
+interface OfflineNoteProps {
+  action: 'bid' | 'addFunds' | 'withdraw';
+}
+
+/** Gives the reason for a button that is disabled while offline. */
+export function OfflineNote({ action }: OfflineNoteProps): ReactElement | null {
+  const { t } = useTranslation();
   const isOffline = useIsOffline();
 
   if (!isOffline) {
@@ -14,7 +18,7 @@ export function OfflineBidNote(): ReactElement | null {
   }
   return (
     <Text variant="caption" tone="caution" align="center">
-      {t('offline')}
+      {t(`offline.notes.${action}`)}
     </Text>
   );
 }
