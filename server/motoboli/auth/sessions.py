@@ -1,6 +1,7 @@
 """Session rows and the JWTs that name them."""
 
 from datetime import datetime, timedelta
+from functools import lru_cache
 from uuid import UUID, uuid4
 
 import jwt
@@ -60,14 +61,8 @@ def start_session(
 async def authenticate_token(
     session: AsyncSession, settings: Settings, token: str, now: datetime
 ) -> AuthSession:
-    key = settings.secret_key.get_secret_value()
-    try:
-        # PyJWT would compare exp with the system time; the session row is compared with now.
-        claims = jwt.decode(token, key, [TOKEN_ALGORITHM], options={"verify_exp": False})
-    except jwt.InvalidTokenError:
-        raise UnauthenticatedError from None
-
-    parameters = {"session_id": claims["sid"], "now": now}
+    session_id = _decode_session_id(token, settings.secret_key.get_secret_value())
+    parameters = {"session_id": session_id, "now": now}
     auth_session = await session.scalar(SELECT_UNEXPIRED_SESSION, parameters)
     if auth_session is None:
         raise UnauthenticatedError
@@ -87,6 +82,17 @@ async def revoke_sessions(session: AsyncSession, partner_id: UUID) -> None:
 
 async def delete_expired_sessions(session: AsyncSession, now: datetime) -> None:
     await session.execute(delete(AuthSession).where(AuthSession.expires_at < now))
+
+
+@lru_cache(maxsize=10_000)
+def _decode_session_id(token: str, key: str) -> UUID:
+    """Verify token's signature. Only that is cached: each request still reads the session row."""
+    try:
+        # PyJWT would compare exp with the system time; the session row is compared with now.
+        claims = jwt.decode(token, key, [TOKEN_ALGORITHM], options={"verify_exp": False})
+    except jwt.InvalidTokenError:
+        raise UnauthenticatedError from None
+    return UUID(claims["sid"])
 
 
 def _check_not_suspended(partner: Partner) -> None:
