@@ -22,7 +22,7 @@ export function ListingsEmptyState({
   if (isSearching) {
     return (
       <EmptyState
-        icon="magnify"
+        icon="magnify-close"
         title={t('list.noMatches.title')}
         message={t('list.noMatches.message')}
         action={{ label: t('list.noMatches.action'), onPress: onClearSearch }}

@@ -20,7 +20,7 @@ export function PartnersEmptyState({
   if (isSearching) {
     return (
       <EmptyState
-        icon="magnify"
+        icon="magnify-close"
         title={t('noMatches.title')}
         message={t('noMatches.message')}
         action={{ label: t('noMatches.action'), onPress: onClearSearch }}

@@ -35,7 +35,7 @@ export function TransferQueue({
 
   const emptyState = search ? (
     <EmptyState
-      icon="magnify"
+      icon="magnify-close"
       title={t('noMatches.title')}
       message={t('noMatches.message')}
       action={{

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { spacing } from '../../theme/tokens';
+import { useIsShortWindow } from '../../theme/useIsShortWindow';
 import { Backdrop } from './Backdrop';
 import { Banner } from './Banner';
 import { Button } from './Button';
@@ -44,6 +45,7 @@ export function ConfirmDialog({
   children,
 }: ConfirmDialogProps): ReactElement {
   const styles = useStyles();
+  const isShortWindow = useIsShortWindow();
   const insets = useSafeAreaInsets();
   const insetStyle = {
     marginTop: insets.top,
@@ -80,11 +82,13 @@ export function ConfirmDialog({
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
-            <IconCircle
-              icon={icon}
-              tone={isDestructive ? 'negative' : 'brand'}
-              size="large"
-            />
+            {!isShortWindow && (
+              <IconCircle
+                icon={icon}
+                tone={isDestructive ? 'negative' : 'brand'}
+                size="large"
+              />
+            )}
             <Column gap="sm">
               <Text role="heading" variant="heading">
                 {title}
