@@ -104,7 +104,7 @@ test('a partner signs in with the address that an operator corrected', async ({
   const email = createUniqueEmail();
   const operatorPage = await openApp(operator);
   await selectQueue(operatorPage, 'Verified');
-  await clickCardButton(operatorPage, 'Narmada Autos', 'Correct e-mail');
+  await clickCardButton(operatorPage, 'Narmada Autos', 'Change e-mail');
   await submitDialog(operatorPage, 'Save e-mail', { 'E-mail': email });
   await expect(operatorPage.getByText('E-mail corrected')).toBeVisible();
 

@@ -18,7 +18,7 @@ const SEEDED_BUSINESSES = {
 
 const DIALOGS = [
   { name: 'reject', queueName: 'Pending', buttonName: 'Reject' },
-  { name: 'correct-email', queueName: 'Pending', buttonName: 'Correct e-mail' },
+  { name: 'correct-email', queueName: 'Pending', buttonName: 'Change e-mail' },
   { name: 'suspend', queueName: 'Verified', buttonName: 'Suspend' },
   { name: 'withdrawal', queueName: 'Suspended', buttonName: 'File withdrawal' },
   { name: 'deletion', queueName: 'Suspended', buttonName: 'File deletion' },
@@ -33,7 +33,7 @@ for (const queueName of [
   test(`Partner queue: ${queueName}`, async ({ operator, openApp }) => {
     const page = await openApp(operator);
     await selectQueue(page, queueName);
-    await expect(page.getByText('Correct e-mail').first()).toBeVisible();
+    await expect(page.getByText('Change e-mail').first()).toBeVisible();
 
     await captureScreen(page, `partners/${queueName.toLowerCase()}`);
   });

@@ -117,11 +117,11 @@ describe('Reject and Suspend', () => {
   });
 });
 
-describe('Correct e-mail', () => {
+describe('Change e-mail', () => {
   it('sends the new address together with the one on the card', async () => {
     const { fakeApi } = await renderPartnerQueue();
 
-    await pressButton('Correct e-mail');
+    await pressButton('Change e-mail');
     await typeText('E-mail', 'Kulkarni@example.com');
     await pressButton('Save e-mail');
 
@@ -134,7 +134,7 @@ describe('Correct e-mail', () => {
   it('rejects the current address', async () => {
     await renderPartnerQueue();
 
-    await pressButton('Correct e-mail');
+    await pressButton('Change e-mail');
     await pressButton('Save e-mail');
 
     expect(screen.getByText('This is their current address')).toBeOnTheScreen();

@@ -144,7 +144,7 @@ describe('Partner queue', () => {
 
     expect(screen.getByRole('button', { name: 'Verify' })).toBeDisabled();
     expect(
-      screen.getByRole('button', { name: 'Correct e-mail' }),
+      screen.getByRole('button', { name: 'Change e-mail' }),
     ).toBeDisabled();
   });
 });

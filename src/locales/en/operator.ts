@@ -81,8 +81,8 @@ export const operator = {
     success: 'Partner suspended',
   },
   correctEmail: {
-    action: 'Correct e-mail',
-    title: 'Correct the e-mail',
+    action: 'Change e-mail',
+    title: 'Change their e-mail',
     message:
       'Call {{name}} first: whoever has the new address gets the account and its wallet. Saving signs them out.',
     unchanged: 'This is their current address',

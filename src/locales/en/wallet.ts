@@ -8,12 +8,12 @@ export const wallet = {
   },
   bankAccount: {
     holder: 'Account holder',
-    holderPlaceholder: 'Name as the bank has it',
+    holderPlaceholder: 'As in the passbook',
     number: 'Account number',
     numberPlaceholder: '9 to 18 digits',
     invalidNumber: 'Enter an account number of 9 to 18 digits',
     ifsc: 'IFSC',
-    ifscPlaceholder: 'On your cheque or passbook',
+    ifscPlaceholder: '11 characters',
     invalidIfsc: 'Enter an 11-character IFSC whose fifth character is zero',
   },
   balance: {
