@@ -8,8 +8,9 @@ def build_won_notification(sale: Sale) -> NotificationContent:
     return NotificationContent(
         NotificationKind.WON,
         f"You won the {sale.auction.vehicle_name}",
-        f"Lot {sale.auction.lot_number} is yours for {format_rupees(sale.price)}. After your "
-        f"deposit of {format_rupees(sale.deposit)}, {format_rupees(sale.balance)} is left to pay.",
+        f"Lot {sale.auction.lot_number} is yours for {format_rupees(sale.price)}. "
+        f"Your deposit of {format_rupees(sale.deposit)} counts towards it, "
+        f"so {format_rupees(sale.balance)} is left to pay.",
         sale.auction.id,
     )
 
