@@ -6,11 +6,14 @@ import type {
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { BidMode } from '../components/bids/bidOffer';
+import type { AuctionStatus } from '../services/generatedApi';
 
 export type AuctionSegment = 'live' | 'scheduled';
+export type OperatorSegment = 'partners' | 'listings' | 'requests';
 
 export type TabParamList = {
-  Operator: undefined;
+  Operator:
+    { segment?: OperatorSegment; listingStatus?: AuctionStatus } | undefined;
   Auctions: { segment: AuctionSegment } | undefined;
   MyBids: undefined;
   Wallet: undefined;

@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { MyListings } from '../../../src/components/listings/MyListings';
 import { SEARCH_DEBOUNCE_MS } from '../../../src/hooks/forms/useDebouncedSearch';
 import type {
   Listing,
@@ -10,20 +9,22 @@ import { buildAuction, buildListing } from '../../support/factories/auctions';
 import { buildPage } from '../../support/factories/pages';
 import { buildOperator, buildPartner } from '../../support/factories/partners';
 import { FakeApi } from '../../support/FakeApi';
-import { renderWithProviders } from '../../support/renderWithProviders';
-import { advanceTime, flushUpdates } from '../../support/timers';
-import { pressButton, pressRadio, typeText } from '../../support/userActions';
+import { renderApp } from '../../support/renderApp';
+import { advanceTime } from '../../support/timers';
+import {
+  pressButton,
+  pressRadio,
+  pressTab,
+  typeText,
+} from '../../support/userActions';
 
 const CANCEL_ROUTE = 'POST /auctions/*/cancel';
 
 async function renderListings(...listings: Listing[]) {
   const fakeApi = new FakeApi();
   fakeApi.setResponse('GET /listings', buildPage(listings));
-  const context = renderWithProviders(<MyListings />, {
-    partner: buildOperator(),
-    fakeApi,
-  });
-  await flushUpdates();
+  const context = await renderApp({ partner: buildOperator(), fakeApi });
+  await pressTab('My listings');
   return context;
 }
 

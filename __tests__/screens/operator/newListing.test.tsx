@@ -84,6 +84,19 @@ describe('draft', () => {
 });
 
 describe('saving', () => {
+  it('ends on the section of My listings that holds the new auction', async () => {
+    const { fakeApi } = await openTermsStep();
+    fakeApi.setResponse(
+      'POST /auctions',
+      buildAuction({ status: 'scheduled' }),
+    );
+    await pressButton('Save listing');
+
+    await pressButton('Done');
+
+    expect(screen.getByRole('radio', { name: 'Scheduled' })).toBeChecked();
+  });
+
   it('counts a quick choice from the time of saving', async () => {
     const { fakeApi } = await openTermsStep();
     await pressRadio('In 1 minute');

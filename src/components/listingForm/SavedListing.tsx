@@ -36,6 +36,14 @@ export function SavedListing({
 
   useAnnouncement(title);
 
+  function openMyListings(): void {
+    const params = {
+      segment: 'listings',
+      listingStatus: auction.status,
+    } as const;
+    navigation.navigate('Tabs', { screen: 'Operator', params }, { pop: true });
+  }
+
   return (
     <>
       <ScrollContent gap="xl" contentContainerStyle={styles.content}>
@@ -77,7 +85,7 @@ export function SavedListing({
           <Button
             label={t('saved.done')}
             variant="secondary"
-            onPress={navigation.goBack}
+            onPress={openMyListings}
           />
           <Column flex={1}>
             <Button

@@ -17,10 +17,17 @@ import { ListingsSkeleton } from './ListingsSkeleton';
 
 const STATUSES: AuctionStatus[] = ['live', 'scheduled', 'closed', 'cancelled'];
 
+interface MyListingsProps {
+  status: AuctionStatus;
+  onStatusChange: (status: AuctionStatus) => void;
+}
+
 /** Fills its parent and has its own gutter. */
-export function MyListings(): ReactElement {
+export function MyListings({
+  status,
+  onStatusChange,
+}: MyListingsProps): ReactElement {
   const { t } = useTranslation('listing');
-  const [status, setStatus] = useState<AuctionStatus>('live');
   const [searchText, setSearchText] = useState('');
   const [allOperators, setAllOperators] = useState(false);
   const search = useDebouncedSearch(searchText);
@@ -52,7 +59,7 @@ export function MyListings(): ReactElement {
           label: t(`list.statuses.${value}`),
         }))}
         value={status}
-        onChange={setStatus}
+        onChange={onStatusChange}
       />
       <PagedList
         key={status}

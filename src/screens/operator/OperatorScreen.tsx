@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,19 +10,18 @@ import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { TabHeader } from '../../components/ui/TabHeader';
-import type { TabScreenProps } from '../../navigation/types';
+import type { OperatorSegment, TabScreenProps } from '../../navigation/types';
 import { api } from '../../services/api';
 import { sizes, spacing } from '../../theme/tokens';
 
-const SEGMENTS = ['partners', 'listings', 'requests'] as const;
-
-type Segment = (typeof SEGMENTS)[number];
+const SEGMENTS: OperatorSegment[] = ['partners', 'listings', 'requests'];
 
 export function OperatorScreen({
+  route,
   navigation,
 }: TabScreenProps<'Operator'>): ReactElement {
   const { t } = useTranslation('operator');
-  const [segment, setSegment] = useState<Segment>('partners');
+  const { segment = 'partners', listingStatus = 'live' } = route.params ?? {};
   const { data: counts } = api.useGetQueueCountsQuery();
   const badgeCounts: Partial<Record<Segment, number>> = {
     partners: counts?.partners,
@@ -50,13 +49,20 @@ export function OperatorScreen({
             badgeCount: badgeCounts[value],
           }))}
           value={segment}
-          onChange={setSegment}
+          onChange={value => navigation.setParams({ segment: value })}
         />
       </View>
       {segment === 'partners' && (
         <PartnerQueue pendingCount={counts?.partners} />
       )}
-      {segment === 'listings' && <MyListings />}
+      {segment === 'listings' && (
+        <MyListings
+          status={listingStatus}
+          onStatusChange={value =>
+            navigation.setParams({ listingStatus: value })
+          }
+        />
+      )}
       {segment === 'requests' && <RequestQueues counts={counts} />}
     </Screen>
   );
