@@ -128,7 +128,7 @@ describe('sections', () => {
   });
 
   it('leaves an empty section when the tab is pressed again', async () => {
-    await renderMyBids({ outbid: [outbid] });
+    await renderMyBids({ outbid: [outbidAuction] });
     await pressRadio('Leading 0');
 
     await pressTab(/My Bids/);
