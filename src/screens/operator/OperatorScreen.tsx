@@ -23,7 +23,7 @@ export function OperatorScreen({
   const { t } = useTranslation('operator');
   const { segment = 'partners', listingStatus = 'live' } = route.params ?? {};
   const { data: counts } = api.useGetQueueCountsQuery();
-  const badgeCounts: Partial<Record<Segment, number>> = {
+  const badgeCounts: Partial<Record<OperatorSegment, number>> = {
     partners: counts?.partners,
     requests: counts && countRequests(counts),
   };
