@@ -2,7 +2,6 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from motoboli.audit.service import record_action
 from motoboli.core.clock import Clock
 from motoboli.core.errors import ConflictError, NotFoundError
 from motoboli.idempotency.service import claim_idempotency_key
@@ -13,7 +12,7 @@ from motoboli.partners.models import Partner
 from motoboli.vehicles.inspection import Inspection
 from motoboli.vehicles.models import Vehicle
 from motoboli.vehicles.queries import get_vehicle
-from motoboli.vehicles.service import lock_editable_vehicle
+from motoboli.vehicles.service import lock_editable_vehicle, record_vehicle_edit
 
 MAXIMUM_COUNTS = {MediaKind.PHOTO: 12, MediaKind.VIDEO: 2}
 
@@ -39,7 +38,7 @@ async def attach_media(
     media.id = claim.resource_id
     media.order = len(vehicle.media)
     vehicle.media.append(media)
-    record_action(session, operator, "add_media", vehicle.id, clock.now())
+    await record_vehicle_edit(session, operator, "add_media", vehicle.id, clock.now())
     return media
 
 
@@ -51,7 +50,7 @@ async def detach_media(
     vehicle.media.remove(media)
     _renumber_media(vehicle.media)
     _unlink_inspection_photo(vehicle, media_id)
-    record_action(session, operator, "remove_media", vehicle.id, clock.now())
+    await record_vehicle_edit(session, operator, "remove_media", vehicle.id, clock.now())
     return media
 
 
@@ -64,7 +63,7 @@ async def set_cover_photo(
         raise ConflictError("Only a photo can be the cover.")
     vehicle.media = [cover, *(media for media in vehicle.media if media is not cover)]
     _renumber_media(vehicle.media)
-    record_action(session, operator, "set_cover_photo", vehicle.id, clock.now())
+    await record_vehicle_edit(session, operator, "set_cover_photo", vehicle.id, clock.now())
     return vehicle
 
 

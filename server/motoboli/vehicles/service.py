@@ -12,6 +12,8 @@ from motoboli.core.text import build_search_text, normalize_search_term
 from motoboli.idempotency.service import claim_idempotency_key
 from motoboli.media.models import MediaKind
 from motoboli.partners.models import Partner
+from motoboli.realtime.schemas import AuctionChange
+from motoboli.realtime.service import publish_auction_change
 from motoboli.sales.queries import is_vehicle_sold
 from motoboli.vehicles.models import Vehicle
 from motoboli.vehicles.queries import get_vehicle
@@ -55,7 +57,7 @@ async def update_vehicle(
     if request.version not in (None, vehicle.version):
         raise ConflictError("Another operator has changed this vehicle. Open it again to edit it.")
     vehicle.version += 1
-    record_action(session, operator, "update_vehicle", vehicle.id, clock.now())
+    await record_vehicle_edit(session, operator, "update_vehicle", vehicle.id, clock.now())
     return vehicle
 
 
@@ -64,6 +66,18 @@ async def lock_editable_vehicle(session: AsyncSession, vehicle_id: UUID, clock: 
     vehicle = await get_vehicle(session, vehicle_id, lock=True)
     await _check_editable(session, vehicle_id, clock)
     return vehicle
+
+
+async def record_vehicle_edit(
+    session: AsyncSession, operator: Partner, action: str, vehicle_id: UUID, now: datetime
+) -> None:
+    """Audit an edit of a locked vehicle, and publish it for the vehicle's scheduled auction.
+
+    The auction keeps its version, because the edit form sends that after it saves the vehicle.
+    """
+    record_action(session, operator, action, vehicle_id, now)
+    if auction := await lock_open_auction_of_vehicle(session, vehicle_id):
+        publish_auction_change(session, auction, AuctionChange.EDITED)
 
 
 async def _check_editable(session: AsyncSession, vehicle_id: UUID, clock: Clock) -> None:

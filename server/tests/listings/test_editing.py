@@ -5,7 +5,7 @@ import pytest
 from tests.support.auctions import cancel_auction, create_scheduled_auction, get_time
 from tests.support.audit import list_audit_actions
 from tests.support.client import get_error, read_json
-from tests.support.payloads import build_auction_terms
+from tests.support.payloads import build_auction_terms, build_vehicle
 from tests.support.row_locks import hold_row_lock
 
 
@@ -56,6 +56,14 @@ async def test_stale_version_is_a_conflict(auction, operator):
 
     assert get_error(response) == (409, "conflict")
     assert (await operator.get_auction(auction))["basePrice"] == 45_000
+
+
+async def test_version_loaded_before_a_vehicle_update_is_not_stale(auction, operator):
+    await operator.put_json(f"/vehicles/{auction['vehicleId']}", build_vehicle(kilometres=20_000))
+
+    response = await send_edit(operator, auction, basePrice=45_000, version=auction["version"])
+
+    assert read_json(response)["basePrice"] == 45_000
 
 
 async def test_retried_edit_succeeds_with_its_stale_version(auction, operator):

@@ -4,7 +4,9 @@ import pytest
 from sqlalchemy.exc import IntegrityError
 
 from tests.support.auctions import cancel_auction, create_scheduled_auction, get_time, set_time_left
-from tests.support.payloads import build_auction_terms
+from tests.support.media_files import build_photo
+from tests.support.payloads import build_auction_terms, build_vehicle
+from tests.support.uploads import upload_file
 
 PUBLIC_FIELDS = [
     *("id", "status", "version", "highestBid", "minimumBid", "bidCount"),
@@ -19,6 +21,11 @@ async def receive_pending_events(market, socket):
     """Return the events committed so far. They arrive in order, so a new listing marks the end."""
     await create_scheduled_auction(market)
     return (await socket.receive_events_until(change="scheduled"))[:-1]
+
+
+async def receive_pending_changes(market, socket):
+    events = await receive_pending_events(market, socket)
+    return [(event["change"], event["auction"]["id"]) for event in events]
 
 
 async def test_each_change_of_an_auction_arrives_in_version_order(
@@ -43,6 +50,41 @@ async def test_each_change_of_an_auction_arrives_in_version_order(
         "closed",
     ]
     assert versions == sorted(set(versions))
+
+
+async def test_vehicle_update_is_published_for_its_scheduled_auction(
+    market, subscribe_client, operator, vehicle, partner
+):
+    auction = await create_scheduled_auction(market, vehicle)
+    socket = await subscribe_client(partner)
+
+    await operator.put_json(f"/vehicles/{vehicle['id']}", build_vehicle(kilometres=20_000))
+
+    assert await receive_pending_changes(market, socket) == [("edited", auction["id"])]
+
+
+async def test_upload_is_published_for_its_scheduled_auction(
+    market, subscribe_client, operator, vehicle, partner
+):
+    auction = await create_scheduled_auction(market, vehicle)
+    socket = await subscribe_client(partner)
+
+    await upload_file(operator, vehicle, build_photo())
+
+    assert await receive_pending_changes(market, socket) == [("edited", auction["id"])]
+
+
+@pytest.mark.parametrize(("method", "path_suffix"), [("DELETE", ""), ("POST", "/cover")])
+async def test_gallery_change_is_published_for_its_scheduled_auction(
+    market, subscribe_client, operator, vehicle, partner, method, path_suffix
+):
+    photo = await upload_file(operator, vehicle, build_photo())
+    auction = await create_scheduled_auction(market, vehicle)
+    socket = await subscribe_client(partner)
+
+    await operator.request(method, f"/vehicles/{vehicle['id']}/media/{photo['id']}{path_suffix}")
+
+    assert await receive_pending_changes(market, socket) == [("edited", auction["id"])]
 
 
 async def test_cancellation_is_published(market, subscribe_client, live_auction, partner):
