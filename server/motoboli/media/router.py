@@ -31,6 +31,7 @@ async def upload_media(
             media = await service.attach_media(
                 session, operator, vehicle_id, new_media, upload.request, context.clock
             )
+            await session.flush()
         # This excludes an error of the commit itself, after which the row may exist.
         except Exception:
             await delete_media_files(context.media_storage, new_media)

@@ -2,8 +2,10 @@ import errno
 from uuid import uuid4
 
 import pytest
+from sqlalchemy.exc import IntegrityError
 
 from tests.support.client import get_error
+from tests.support.constraints import add_temporary_constraint
 from tests.support.media_files import build_photo, build_video
 from tests.support.row_locks import hold_row_lock, list_blocked_process_ids
 from tests.support.uploads import list_stored_files, send_file
@@ -124,6 +126,12 @@ async def test_lost_database_connection_fails_the_upload(market, operator, vehic
         response = await upload
 
     assert get_error(response) == (503, "service_unavailable")
+
+
+async def test_failed_insert_fails_the_upload(market, operator, vehicle):
+    async with add_temporary_constraint(market, "media", "CHECK (false)"):
+        with pytest.raises(IntegrityError):
+            await send_file(operator, vehicle, build_photo())
 
 
 async def test_disk_that_fills_after_one_file_fails_the_upload(
