@@ -10,11 +10,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import DictBundle
 
 from motoboli.auctions.models import IS_OPEN, Auction, AuctionStatus
-from motoboli.auctions.schemas import AuctionListQuery, FilterOptions
+from motoboli.auctions.schemas import AuctionListQuery, AuctionSort, FilterOptions
 from motoboli.auctions.search import build_filter_conditions, get_sort_order
 from motoboli.bids.models import Bid
 from motoboli.core.errors import NotFoundError
-from motoboli.core.pagination import RowPage, fetch_page
+from motoboli.core.pagination import PagedStatement, RowPage
 from motoboli.core.queries import has_status
 from motoboli.core.schemas import Fields
 from motoboli.media.models import Media, MediaKind
@@ -69,6 +69,11 @@ SELECT_SUMMARIES = select(AUCTION_FIELDS, VEHICLE_SUMMARY_FIELDS).join_from(Auct
 SELECT_SUMMARIES_BY_STATUS = {
     status: SELECT_SUMMARIES.where(has_status(Auction.status, status)) for status in AuctionStatus
 }
+UNFILTERED_STATEMENTS = {
+    (status, sort): PagedStatement(statement, get_sort_order(status, sort))
+    for status, statement in SELECT_SUMMARIES_BY_STATUS.items()
+    for sort in AuctionSort
+}
 SELECT_DETAIL = (
     select(AUCTION_FIELDS, VEHICLE_FIELDS, MEDIA_ITEMS)
     .join_from(Auction, Vehicle)
@@ -88,13 +93,17 @@ SummaryRows = RowPage[Fields, Fields]
 async def list_auctions(
     session: AsyncSession, viewer_id: UUID, query: AuctionListQuery
 ) -> SummaryRows:
-    statement = SELECT_SUMMARIES_BY_STATUS[query.status]
-    for condition in build_filter_conditions(query):
-        statement = statement.where(condition)
+    conditions = list(build_filter_conditions(query))
     if query.watched:
-        statement = statement.where(IS_WATCHED)
-    order = get_sort_order(query)
-    return await fetch_page(session, statement, order, query, {"viewer_id": viewer_id})
+        conditions.append(IS_WATCHED)
+    if conditions:
+        statement = PagedStatement(
+            SELECT_SUMMARIES_BY_STATUS[query.status].where(*conditions),
+            get_sort_order(query.status, query.sort),
+        )
+    else:
+        statement = UNFILTERED_STATEMENTS[query.status, query.sort]
+    return await statement.fetch_page(session, query, viewer_id=viewer_id)
 
 
 async def get_auction(session: AsyncSession, auction_id: UUID) -> Auction:

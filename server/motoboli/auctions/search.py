@@ -33,10 +33,8 @@ LOT_NUMBER_OR_YEAR = re.compile(r"\d{4,9}")
 ENGINE_SIZE_UNIT = re.compile(r"(?<=\d)\s*cc\b")
 
 
-def get_sort_order(query: AuctionListQuery) -> SortOrder:
-    if query.sort == AuctionSort.ENDING_SOON:
-        return ORDERS_BY_STATUS[query.status]
-    return ORDERS_BY_SORT[query.sort]
+def get_sort_order(status: AuctionStatus, sort: AuctionSort) -> SortOrder:
+    return ORDERS_BY_STATUS[status] if sort == AuctionSort.ENDING_SOON else ORDERS_BY_SORT[sort]
 
 
 def build_filter_conditions(query: AuctionListQuery) -> Iterator[ColumnElement[bool]]:

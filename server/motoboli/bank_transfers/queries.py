@@ -3,7 +3,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from motoboli.bank_transfers.schemas import BankTransferListQuery
-from motoboli.core.pagination import RowPage, fetch_page
+from motoboli.core.pagination import PagedStatement, RowPage
 from motoboli.core.text import normalize_identifier
 from motoboli.payments.models import BankReference, TopUp
 from motoboli.payments.queries import SELECT_TOP_UPS
@@ -29,4 +29,4 @@ async def list_bank_transfers(
             )
         )
     statement = statement.options(joinedload(TopUp.partner))
-    return await fetch_page(session, statement, OLDEST_FIRST, query)
+    return await PagedStatement(statement, OLDEST_FIRST).fetch_page(session, query)

@@ -8,7 +8,7 @@ from motoboli.auctions.queries import SELECT_SUMMARIES, VIEWER_ID, SummaryRows
 from motoboli.auctions.search import ENDING_SOON, RECENTLY_CLOSED
 from motoboli.bids.models import Bid
 from motoboli.bids.schemas import MyBidCounts, MyBidsQuery, MyBidsSection
-from motoboli.core.pagination import PageQuery, RowPage, SortOrder, fetch_page
+from motoboli.core.pagination import PagedStatement, PageQuery, RowPage, SortOrder
 
 HAS_MY_BID = exists().where(Bid.partner_id == VIEWER_ID, Bid.auction_id == Auction.id)
 IS_LEADING = IS_LIVE & (Auction.highest_bidder_id == VIEWER_ID)
@@ -38,8 +38,8 @@ NEWEST_BID_FIRST = SortOrder(Bid.sequence_number, descending=True)
 
 async def list_my_bids(session: AsyncSession, partner_id: UUID, query: MyBidsQuery) -> SummaryRows:
     condition, order = SECTIONS[query.status]
-    statement = SELECT_SUMMARIES.where(condition)
-    return await fetch_page(session, statement, order, query, {"viewer_id": partner_id})
+    statement = PagedStatement(SELECT_SUMMARIES.where(condition), order)
+    return await statement.fetch_page(session, query, viewer_id=partner_id)
 
 
 async def count_my_bids(session: AsyncSession, partner_id: UUID) -> MyBidCounts:
@@ -68,4 +68,4 @@ async def list_bid_history(
         .join(bidders, bidders.c.partner_id == Bid.partner_id)
         .where(Bid.auction_id == auction_id)
     )
-    return await fetch_page(session, statement, NEWEST_BID_FIRST, query)
+    return await PagedStatement(statement, NEWEST_BID_FIRST).fetch_page(session, query)

@@ -99,9 +99,11 @@ Amount = Annotated[
     Field(strict=True, ge=1, le=MAXIMUM_AMOUNT),
     use_error_message("Enter whole rupees from ₹1 to ₹1,00,00,000"),
 ]
+BoundedDatetime = Annotated[
+    AwareDatetime, Field(gt=datetime(2000, 1, 1, tzinfo=UTC), lt=datetime(3000, 1, 1, tzinfo=UTC))
+]
 Timestamp = Annotated[
-    AwareDatetime,
-    Field(gt=datetime(2000, 1, 1, tzinfo=UTC), lt=datetime(3000, 1, 1, tzinfo=UTC)),
+    BoundedDatetime,
     normalize_with(datetime.fromisoformat),
     use_error_message("Enter an ISO 8601 time with an offset, such as 2027-01-31T18:00:00+05:30"),
 ]

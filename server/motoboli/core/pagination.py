@@ -1,32 +1,29 @@
 """Keyset pagination. A cursor encodes the sort values of the last row of a page."""
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
-from collections.abc import Callable, Mapping
+from collections.abc import Callable
 from dataclasses import dataclass
-from datetime import UTC, datetime
-from functools import lru_cache
+from datetime import datetime
 from typing import Annotated, Any, Generic, TypeVar, TypeVarTuple, cast
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field, TypeAdapter
+from pydantic import Field, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, Label, Select, SQLColumnExpression, tuple_
+from sqlalchemy import ColumnElement, Integer, Label, Select, SQLColumnExpression, bindparam, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from motoboli.core.errors import ValidationFailedError
+from motoboli.core.fields import BoundedDatetime
 from motoboli.core.schemas import ApiModel
 
 Item = TypeVar("Item")
 Columns = TypeVarTuple("Columns")
-AnySelect = Select[*tuple[Any, ...]]
 
-CursorTime = Annotated[
-    AwareDatetime, Field(gt=datetime(2000, 1, 1, tzinfo=UTC), lt=datetime(3000, 1, 1, tzinfo=UTC))
-]
+ROW_LIMIT = bindparam("row_limit", type_=Integer)
 CURSOR_ADAPTER = TypeAdapter(list[str | int])
 CURSOR_VALUE_ADAPTERS: dict[type, TypeAdapter[Any]] = {
     int: TypeAdapter(Annotated[int, Field(ge=0, lt=2**31)]),
-    datetime: TypeAdapter(CursorTime),
+    datetime: TypeAdapter(BoundedDatetime),
     UUID: TypeAdapter(UUID),
 }
 
@@ -78,29 +75,33 @@ class SortOrder:
             raise ValidationFailedError({"cursor": "Refresh this list to see more."}) from None
 
 
-async def fetch_page(
-    session: AsyncSession,
-    statement: Select[*Columns],
-    order: SortOrder,
-    query: PageQuery,
-    parameters: Mapping[str, object] | None = None,
-) -> RowPage[*Columns]:
-    paged_statement = _add_order_and_limit(statement, order, query.limit + 1)
-    if query.cursor:
-        paged_statement = paged_statement.where(order.build_cursor_condition(query.cursor))
-    rows = (await session.execute(paged_statement, parameters)).all()
+class PagedStatement(Generic[*Columns]):
+    """A statement with its sort order.
 
-    sort_start_index = -len(order.columns)
-    page_rows = rows[: query.limit]
-    next_cursor = None
-    if len(rows) > query.limit:
-        next_cursor = urlsafe_b64encode(to_json(page_rows[-1][sort_start_index:])).decode()
-    return RowPage(
-        [cast(tuple[*Columns], row[:sort_start_index]) for row in page_rows], next_cursor
-    )
+    Build a frequent one once: SQLAlchemy traverses each new statement object for its cache key.
+    """
 
+    def __init__(self, statement: Select[*Columns], order: SortOrder) -> None:
+        self._order = order
+        self._statement = (
+            statement.add_columns(*order.columns).order_by(*order.clauses).limit(ROW_LIMIT)
+        )
 
-@lru_cache(maxsize=256)
-def _add_order_and_limit(statement: AnySelect, order: SortOrder, limit: int) -> AnySelect:
-    """Reusing a statement object saves SQLAlchemy from traversing it again for its cache key."""
-    return statement.add_columns(*order.columns).order_by(*order.clauses).limit(limit)
+    async def fetch_page(
+        self, session: AsyncSession, query: PageQuery, **parameters: object
+    ) -> RowPage[*Columns]:
+        statement = self._statement
+        if query.cursor:
+            statement = statement.where(self._order.build_cursor_condition(query.cursor))
+        # The extra row shows whether another page follows.
+        result = await session.execute(statement, parameters | {"row_limit": query.limit + 1})
+        rows = result.all()
+
+        sort_start_index = -len(self._order.columns)
+        page_rows = rows[: query.limit]
+        next_cursor = None
+        if len(rows) > query.limit:
+            next_cursor = urlsafe_b64encode(to_json(page_rows[-1][sort_start_index:])).decode()
+        return RowPage(
+            [cast(tuple[*Columns], row[:sort_start_index]) for row in page_rows], next_cursor
+        )

@@ -6,7 +6,7 @@ from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
-from motoboli.core.pagination import PageQuery, RowPage, SortOrder, fetch_page
+from motoboli.core.pagination import PagedStatement, PageQuery, RowPage, SortOrder
 from motoboli.deletion.models import DeletionRequest
 from motoboli.deletion.rules import ErasureBlocker
 from motoboli.partners.models import Partner
@@ -65,4 +65,5 @@ def select_postponed_deletions(now: datetime) -> Select[DeletionRequest, list[st
 async def list_postponed_deletions(
     session: AsyncSession, query: PageQuery, now: datetime
 ) -> RowPage[DeletionRequest, list[str], str]:
-    return await fetch_page(session, select_postponed_deletions(now), OLDEST_FIRST, query)
+    statement = select_postponed_deletions(now)
+    return await PagedStatement(statement, OLDEST_FIRST).fetch_page(session, query)

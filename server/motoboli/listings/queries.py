@@ -7,7 +7,7 @@ from sqlalchemy.orm import aliased
 from motoboli.auctions.models import Auction
 from motoboli.auctions.queries import AUCTION_FIELDS, VEHICLE_SUMMARY_FIELDS
 from motoboli.auctions.search import ORDERS_BY_STATUS, build_search_conditions
-from motoboli.core.pagination import RowPage, fetch_page
+from motoboli.core.pagination import PagedStatement, RowPage
 from motoboli.core.queries import has_status
 from motoboli.core.schemas import Fields
 from motoboli.listings.schemas import ListingListQuery
@@ -37,4 +37,4 @@ async def list_listings(
     if not query.all_operators:
         statement = statement.where(Auction.created_by == operator_id)
     order = ORDERS_BY_STATUS[query.status]
-    return await fetch_page(session, statement, order, query, {"viewer_id": operator_id})
+    return await PagedStatement(statement, order).fetch_page(session, query, viewer_id=operator_id)

@@ -1,10 +1,11 @@
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from motoboli.core.errors import ConflictError, NotFoundError
-from motoboli.core.pagination import RowPage, SortOrder, fetch_page
+from motoboli.core.pagination import PagedStatement, RowPage, SortOrder
 from motoboli.core.text import normalize_phone, normalize_search_term
 from motoboli.partners.models import Partner, PartnerRole, PartnerStatus
 from motoboli.partners.schemas import PartnerListQuery
@@ -26,6 +27,14 @@ async def lock_partner_by_email(session: AsyncSession, email: str) -> Partner | 
         LOCK_PARTNERS.where(Partner.email == email, ~Partner.is_erased)
     )
     return partners.one_or_none()
+
+
+async def lock_active_operators(session: AsyncSession) -> Sequence[Partner]:
+    """Lock the operators who are not removed and have no open deletion request, in id order."""
+    statement = LOCK_PARTNERS.filter_by(
+        role=PartnerRole.OPERATOR, status=PartnerStatus.VERIFIED, removal_at=None
+    )
+    return (await session.scalars(statement.order_by(Partner.id))).all()
 
 
 async def get_suspended_partner(session: AsyncSession, partner_id: UUID) -> Partner:
@@ -54,7 +63,7 @@ async def list_partners(session: AsyncSession, query: PartnerListQuery) -> RowPa
     order = SortOrder(
         Partner.submitted_at, Partner.id, descending=query.status != PartnerStatus.PENDING
     )
-    return await fetch_page(session, statement, order, query)
+    return await PagedStatement(statement, order).fetch_page(session, query)
 
 
 def _split_search_words(search: str) -> list[str]:

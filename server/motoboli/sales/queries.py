@@ -6,7 +6,7 @@ from sqlalchemy.orm import joinedload
 
 from motoboli.auctions.models import Auction
 from motoboli.core.errors import NotFoundError
-from motoboli.core.pagination import PageQuery, RowPage, SortOrder, fetch_page
+from motoboli.core.pagination import PagedStatement, PageQuery, RowPage, SortOrder
 from motoboli.core.queries import has_status
 from motoboli.sales.models import Sale
 from motoboli.sales.rules import SOLD_STATUSES, UNFINISHED_STATUSES
@@ -33,7 +33,8 @@ async def lock_sale(session: AsyncSession, auction_id: UUID) -> Sale:
 
 
 async def list_unfinished_sales(session: AsyncSession, query: PageQuery) -> RowPage[Sale]:
-    return await fetch_page(session, SELECT_SALES.where(IS_UNFINISHED_SALE), OLDEST_FIRST, query)
+    statement = SELECT_SALES.where(IS_UNFINISHED_SALE)
+    return await PagedStatement(statement, OLDEST_FIRST).fetch_page(session, query)
 
 
 async def is_vehicle_sold(session: AsyncSession, vehicle_id: UUID) -> bool:

@@ -6,7 +6,7 @@ from sqlalchemy import BigInteger, ColumnElement, Row, case, cast, func, or_, se
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from motoboli.auctions.models import Auction
-from motoboli.core.pagination import PageQuery, RowPage, SortOrder, fetch_page
+from motoboli.core.pagination import PagedStatement, PageQuery, RowPage, SortOrder
 from motoboli.core.queries import has_status
 from motoboli.wallets.models import TransactionStatus, TransactionType, Wallet, WalletTransaction
 from motoboli.wallets.rules import HELD_SIGNS, TOTAL_SIGNS
@@ -25,7 +25,7 @@ async def list_transactions(
     session: AsyncSession, partner_id: UUID, query: PageQuery
 ) -> RowPage[WalletTransaction, Auction]:
     statement = SELECT_TRANSACTIONS.where(WalletTransaction.partner_id == partner_id)
-    return await fetch_page(session, statement, NEWEST_FIRST, query)
+    return await PagedStatement(statement, NEWEST_FIRST).fetch_page(session, query)
 
 
 async def list_statement_transactions(

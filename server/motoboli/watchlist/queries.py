@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from motoboli.auctions.models import Auction
 from motoboli.auctions.queries import SELECT_SUMMARIES, VIEWER_ID, SummaryRows
-from motoboli.core.pagination import PageQuery, SortOrder, fetch_page
+from motoboli.core.pagination import PagedStatement, PageQuery, SortOrder
 from motoboli.watchlist.models import WatchlistEntry
 
 SELECT_WATCHED = SELECT_SUMMARIES.join(
@@ -14,12 +14,13 @@ SELECT_WATCHED = SELECT_SUMMARIES.join(
     (WatchlistEntry.auction_id == Auction.id) & (WatchlistEntry.partner_id == VIEWER_ID),
 )
 NEWEST_FIRST = SortOrder(WatchlistEntry.created_at, WatchlistEntry.auction_id, descending=True)
+PAGED_WATCHLIST = PagedStatement(SELECT_WATCHED, NEWEST_FIRST)
 
 
 async def list_watched_auctions(
     session: AsyncSession, partner_id: UUID, query: PageQuery
 ) -> SummaryRows:
-    return await fetch_page(session, SELECT_WATCHED, NEWEST_FIRST, query, {"viewer_id": partner_id})
+    return await PAGED_WATCHLIST.fetch_page(session, query, viewer_id=partner_id)
 
 
 async def count_watched_auctions(session: AsyncSession, partner_id: UUID) -> int:

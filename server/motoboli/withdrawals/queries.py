@@ -5,7 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager, joinedload
 
 from motoboli.core.errors import NotFoundError
-from motoboli.core.pagination import PageQuery, RowPage, fetch_page
+from motoboli.core.pagination import PagedStatement, PageQuery, RowPage
 from motoboli.wallets.models import TransactionStatus, WalletTransaction
 from motoboli.wallets.queries import IS_PENDING_TRANSACTION, OLDEST_FIRST
 from motoboli.withdrawals.models import Withdrawal
@@ -28,7 +28,7 @@ async def get_withdrawal(session: AsyncSession, withdrawal_id: UUID) -> Withdraw
 
 async def list_pending_withdrawals(session: AsyncSession, query: PageQuery) -> RowPage[Withdrawal]:
     statement = SELECT_PENDING_WITHDRAWALS.options(joinedload(Withdrawal.partner))
-    return await fetch_page(session, statement, OLDEST_FIRST, query)
+    return await PagedStatement(statement, OLDEST_FIRST).fetch_page(session, query)
 
 
 async def find_latest_completed(session: AsyncSession, partner_id: UUID) -> Withdrawal | None:
