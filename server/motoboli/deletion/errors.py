@@ -14,3 +14,7 @@ class LeadingAuctionError(ConflictError):
 class WalletNotEmptyError(ConflictError):
     code = ErrorCode.WALLET_NOT_EMPTY
     message = "This wallet still holds funds. Withdraw them first, then ask again."
+
+
+class LastOperatorError(ConflictError):
+    message = "You are the only operator. Ask again once another operator has been added."

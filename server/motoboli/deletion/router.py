@@ -17,7 +17,7 @@ router = APIRouter(tags=["deletion"])
 async def request_deletion(
     account: Account, session: WriteSession, now: RequestTime
 ) -> DeletionRequestDetail:
-    request = await service.request_deletion(session, account.id, now)
+    request = await service.request_deletion(session, account, now)
     return DeletionRequestDetail.model_validate(request)
 
 
