@@ -7,12 +7,16 @@ from pydantic import SecretStr
 from motoboli.core.settings import BankTransferSettings, Settings
 
 SERVER_DIRECTORY = Path(__file__).parent.parent
+# A URL without a host names the local socket.
+LOCAL_HOSTS = (None, "localhost", "127.0.0.1", "::1")
+DEFAULT_DATABASE_PORT = 5432
 
 
 class DevSettings(Settings, BankTransferSettings):
     api_port: int = 8000
     seed_data: bool = True
     payment_gateway: Literal["fake", "bank_transfer"] = "fake"
+    xdg_data_home: Path = Path.home() / ".local" / "share"
 
     database_url: str = "postgresql:///motoboli_dev"
     secret_key: SecretStr = SecretStr("development-only-key-for-a-loopback-server")
@@ -28,5 +32,11 @@ class DevSettings(Settings, BankTransferSettings):
 
     @property
     def data_directory(self) -> Path:
-        """Holds the media files and the clock offset that belong to this database."""
-        return SERVER_DIRECTORY / ".media" / urlsplit(self.database_url).path.lstrip("/")
+        """Holds the media files and the clock offset that belong to this database.
+
+        It is outside the checkout, because several checkouts can use one database.
+        """
+        url = urlsplit(self.database_url)
+        host = "localhost" if url.hostname in LOCAL_HOSTS else url.hostname
+        directory_name = f"{url.path.lstrip('/')}-{host}-{url.port or DEFAULT_DATABASE_PORT}"
+        return self.xdg_data_home / "motoboli" / directory_name

@@ -33,10 +33,10 @@ class DevServer:
 
 
 @pytest.fixture
-async def dev_server(tmp_path, monkeypatch):
-    monkeypatch.setattr(DevSettings, "data_directory", tmp_path)
+async def dev_server(tmp_path):
     async with create_temporary_database() as url:
-        server = DevServer(DevSettings(database_url=url, payment_gateway="fake"))
+        settings = DevSettings(database_url=url, payment_gateway="fake", xdg_data_home=tmp_path)
+        server = DevServer(settings)
         yield server
         await assert_invariants(server.app.state.context.database)
         await server.app.state.context.database.close()
