@@ -1,18 +1,21 @@
 """The page on which a partner pays. The signature in its URL replaces the token."""
 
+from collections.abc import Callable, Coroutine
 from http import HTTPStatus
-from typing import Annotated
+from typing import Annotated, Any
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Form, Response
+from fastapi import APIRouter, Depends, Form, Request, Response
+from fastapi.exceptions import RequestValidationError
 from fastapi.responses import RedirectResponse
+from fastapi.routing import APIRoute
 from pydantic import TypeAdapter, ValidationError
 
 from motoboli.bank_transfers import service
 from motoboli.bank_transfers.gateway import CHECKOUT_PATH, BankTransferGateway
 from motoboli.core.errors import NotFoundError
 from motoboli.core.fields import Utr
-from motoboli.dependencies import Context, ReadSession, RequestTime, WriteSession
+from motoboli.dependencies import Context, ReadSession, RequestTime, WriteSession, get_context
 from motoboli.payments.errors import UtrUsedError
 from motoboli.payments.gateway import CHECKOUT_RETURN_PATH
 from motoboli.payments.models import TopUp
@@ -23,7 +26,28 @@ from motoboli.wallets.models import TransactionStatus
 
 UTR_ADAPTER = TypeAdapter[str](Utr)
 
-router = APIRouter(include_in_schema=False)
+
+class CheckoutPageRoute(APIRoute):
+    """Answers an invalid URL with a page, because the web view would show an error's JSON."""
+
+    def get_route_handler(self) -> Callable[[Request], Coroutine[Any, Any, Response]]:
+        handle_request = super().get_route_handler()
+
+        async def handle_page_request(request: Request) -> Response:
+            try:
+                return await handle_request(request)
+            except (NotFoundError, RequestValidationError):
+                context = await get_context(request)
+                return render_page(
+                    TEMPLATES.get_template("invalid_link.html"),
+                    HTTPStatus.NOT_FOUND,
+                    support_phone=context.settings.support_phone,
+                )
+
+        return handle_page_request
+
+
+router = APIRouter(route_class=CheckoutPageRoute, include_in_schema=False)
 
 
 async def require_signed_checkout(

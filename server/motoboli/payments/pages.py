@@ -1,5 +1,6 @@
 """Renders the checkout pages that the app shows in its web view."""
 
+from http import HTTPStatus
 from secrets import token_urlsafe
 
 from fastapi.responses import HTMLResponse
@@ -18,7 +19,9 @@ CONTENT_POLICY = (
 )
 
 
-def render_page(template: Template, **variables: object) -> HTMLResponse:
+def render_page(
+    template: Template, status_code: int = HTTPStatus.OK, **variables: object
+) -> HTMLResponse:
     nonce = token_urlsafe()
     html = template.render(return_path=CHECKOUT_RETURN_PATH, script_nonce=nonce, **variables)
     headers = {
@@ -26,4 +29,4 @@ def render_page(template: Template, **variables: object) -> HTMLResponse:
         "Content-Security-Policy": f"{CONTENT_POLICY}; script-src 'nonce-{nonce}'",
         "Referrer-Policy": "no-referrer",
     }
-    return HTMLResponse(html, headers=headers)
+    return HTMLResponse(html, status_code, headers=headers)

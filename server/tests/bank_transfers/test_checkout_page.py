@@ -42,6 +42,21 @@ async def test_page_needs_its_signature(anonymous_client, top_up):
     assert response.status_code == 404
 
 
+@pytest.mark.parametrize("method", ["GET", "POST"])
+async def test_invalid_signature_shows_a_page_with_the_next_step(anonymous_client, top_up, method):
+    response = await anonymous_client.request(method, top_up["checkoutUrl"][:-1])
+
+    assert response.headers["Content-Type"] == "text/html; charset=utf-8"
+    assert "Go back to your wallet and tap Add Funds" in response.text
+
+
+async def test_malformed_top_up_id_shows_the_invalid_link_page(anonymous_client):
+    response = await anonymous_client.get("/checkout/bank-transfer/1042")
+
+    assert response.status_code == 404
+    assert "<h1>This payment link no longer works</h1>" in response.text
+
+
 async def test_signature_is_valid_only_for_its_own_top_up(market, top_up):
     other_partner = await market.create_partner()
     other_top_up = await start_top_up(other_partner)
