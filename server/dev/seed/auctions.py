@@ -14,7 +14,7 @@ from dev.seed.listings import PHOTO_VIEWS, SeedListing
 from dev.seed.partners import fund_wallet
 from motoboli.auctions.locks import lock_auction
 from motoboli.auctions.models import Auction
-from motoboli.auctions.service import close_auction
+from motoboli.auctions.service import cancel_auction, close_auction
 from motoboli.bids.proxy_bids import set_proxy_bid
 from motoboli.bids.schemas import BidRequest, ProxyBidRequest
 from motoboli.bids.service import place_bid
@@ -55,7 +55,9 @@ async def seed_auction(
     main_partner = await lock_partner_by_email(session, MAIN_PARTNER.email)
     if main_partner and listing.main_partner == "watching":
         await watch_auction(session, main_partner.id, auction.id, clock.now())
-    if auction.end_at <= now:
+    if listing.cancellation_reason:
+        await cancel_auction(session, auction, listing.cancellation_reason, auction.end_at)
+    elif auction.end_at <= now:
         await close_auction(session, auction, auction.end_at)
 
 

@@ -26,6 +26,8 @@ class SeedListing(VehicleInput):
     bid_count: int
     main_partner: Literal["", "watching", "outbid", "leading", "proxy"]
     condition: Literal["clean", "worn", "damaged", "unchecked"]
+    # Empty unless the auction is cancelled at end_minutes instead of closed.
+    cancellation_reason: str
 
     def list_media_paths(self) -> list[Path]:
         photo_paths = [ARTWORK_DIRECTORY / f"{self.artwork}-{view}.webp" for view in PHOTO_VIEWS]
@@ -33,7 +35,7 @@ class SeedListing(VehicleInput):
 
 
 def read_seed_listings() -> list[SeedListing]:
-    """Return the listings in the order of their start times."""
+    """Return the listings in the order of their start times, with the cancelled ones last."""
     with LISTINGS_PATH.open(newline="") as file:
         listings = [SeedListing.model_validate(row) for row in csv.DictReader(file)]
-    return sorted(listings, key=lambda listing: listing.start_minutes)
+    return sorted(listings, key=lambda item: (bool(item.cancellation_reason), item.start_minutes))

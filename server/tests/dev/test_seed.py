@@ -22,6 +22,12 @@ async def test_main_partner_has_rows_in_every_my_bids_section(main_partner):
         assert await main_partner.list_items("/bids/mine", status=status), status
 
 
+async def test_main_partner_has_a_void_bid_on_a_cancelled_auction(main_partner):
+    auctions = await main_partner.list_items("/auctions", status="cancelled")
+
+    assert [auction["myBidStatus"] for auction in auctions] == ["void"]
+
+
 async def test_restart_a_week_later_has_live_and_upcoming_auctions(dev_server, main_partner):
     await main_partner.post_json("/dev/clock/advance", {"seconds": WEEK_SECONDS})
     assert await main_partner.list_items("/auctions", status="live") == []
