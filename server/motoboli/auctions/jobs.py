@@ -69,7 +69,13 @@ async def _apply_to_auctions(
             pass
 
     # Most runs find nothing, and end after one query.
-    if await process_next_auction():
-        await asyncio.gather(
-            *(process_remaining_auctions() for _ in range(CONCURRENT_TRANSITION_COUNT))
-        )
+    if not await process_next_auction():
+        return
+    # Without return_exceptions, one task's error would leave the others running after the job.
+    errors = await asyncio.gather(
+        *(process_remaining_auctions() for _ in range(CONCURRENT_TRANSITION_COUNT)),
+        return_exceptions=True,
+    )
+    for error in errors:
+        if error is not None:
+            raise error

@@ -1,8 +1,12 @@
 from datetime import timedelta
+from itertools import chain, repeat
+from unittest.mock import DEFAULT, Mock
 
 import pytest
 
-from tests.support.auctions import create_scheduled_auction, get_time, list_ids
+from motoboli.auctions.jobs import close_expired_auctions
+from motoboli.core.errors import DatabaseUnavailableError
+from tests.support.auctions import create_auctions, create_scheduled_auction, get_time, list_ids
 from tests.support.row_locks import hold_row_lock
 
 
@@ -84,3 +88,17 @@ async def test_failed_close_blocks_no_other_and_is_retried(market, live_auction,
     wins_after_retry = await first_bidder.list_items("/bids/mine", status="won")
     assert list_ids(wins_before_retry) == [other_auction["id"]]
     assert list_ids(wins_after_retry) == list_ids([other_auction, live_auction])
+
+
+async def test_job_finishes_its_other_closes_before_it_raises(market, operator, monkeypatch):
+    await create_auctions(market, 20)
+    market.advance_clock(hours=1)
+    database = market.context.database
+    results = chain([DEFAULT, DatabaseUnavailableError], repeat(DEFAULT))
+    begin_transaction = Mock(wraps=database.begin_transaction, side_effect=results)
+    monkeypatch.setattr(database, "begin_transaction", begin_transaction)
+
+    with pytest.raises(DatabaseUnavailableError):
+        await close_expired_auctions(market.context)
+
+    assert await operator.list_items("/auctions", status="live") == []
