@@ -17,7 +17,6 @@ LOCK_AUCTION = LOCK_AUCTIONS.where(Auction.id == bindparam("auction_id"))
 # Locks one auction that no other transaction has locked.
 LOCK_NEXT_AUCTION = (
     LOCK_AUCTIONS.where(Auction.id != all_(bindparam("excluded_ids")))
-    .order_by(Auction.end_at)
     .limit(1)
     .with_for_update(key_share=True, of=Auction, skip_locked=True)
 )
