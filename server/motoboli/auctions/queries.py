@@ -15,7 +15,7 @@ from motoboli.auctions.search import build_filter_conditions, get_sort_order
 from motoboli.bids.models import Bid
 from motoboli.core.errors import NotFoundError
 from motoboli.core.pagination import PagedStatement, RowPage
-from motoboli.core.queries import has_status
+from motoboli.core.queries import disable_generic_plans, has_status
 from motoboli.core.schemas import Fields
 from motoboli.media.models import Media, MediaKind
 from motoboli.vehicles.models import Vehicle
@@ -93,6 +93,8 @@ SummaryRows = RowPage[Fields, Fields]
 async def list_auctions(
     session: AsyncSession, viewer_id: UUID, query: AuctionListQuery
 ) -> SummaryRows:
+    if query.search:
+        await disable_generic_plans(session)
     conditions = list(build_filter_conditions(query))
     if query.watched:
         conditions.append(IS_WATCHED)

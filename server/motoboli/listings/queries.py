@@ -8,7 +8,7 @@ from motoboli.auctions.models import Auction
 from motoboli.auctions.queries import AUCTION_FIELDS, VEHICLE_SUMMARY_FIELDS
 from motoboli.auctions.search import ORDERS_BY_STATUS, build_search_conditions
 from motoboli.core.pagination import PagedStatement, RowPage
-from motoboli.core.queries import has_status
+from motoboli.core.queries import disable_generic_plans, has_status
 from motoboli.core.schemas import Fields
 from motoboli.listings.schemas import ListingListQuery
 from motoboli.partners.models import Partner
@@ -31,6 +31,8 @@ async def list_listings(
     session: AsyncSession, operator_id: UUID, query: ListingListQuery
 ) -> RowPage[Fields, Fields, Partner, SaleStatus, bool]:
     """List summary rows, each followed by its winner, its sale status and IS_RELISTED."""
+    if query.search:
+        await disable_generic_plans(session)
     statement = SELECT_LISTINGS.where(
         has_status(Auction.status, query.status), *build_search_conditions(query.search)
     )
