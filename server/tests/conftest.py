@@ -1,21 +1,16 @@
 """One application and one migrated database per test process, emptied before each test."""
 
-from uuid import uuid4
-
 import pytest
 
-from dev.database import drop_database, prepare_database, replace_database_name
-from dev.settings import DevSettings
+from dev.database import create_temporary_database
 from tests.support.invariants import assert_invariants
 from tests.support.market import Market
 
 
 @pytest.fixture(scope="session")
-def database_url():
-    url = replace_database_name(DevSettings().database_url, f"motoboli_test_{uuid4().hex}")
-    prepare_database(url)
-    yield url
-    drop_database(url)
+async def database_url():
+    async with create_temporary_database() as url:
+        yield url
 
 
 @pytest.fixture(scope="session")

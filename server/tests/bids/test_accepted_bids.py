@@ -21,9 +21,18 @@ async def test_bid_is_stored_with_the_server_time(market, live_auction, first_bi
 async def test_bid_response_holds_the_stored_auction(live_auction, first_bidder):
     result = await first_bidder.place_bid(live_auction, 50_000)
 
-    auction = result["auction"]
-    assert auction == await first_bidder.get_auction(live_auction)
+    assert result["auction"] == await first_bidder.get_auction(live_auction)
+
+
+async def test_first_bid_sets_the_price_and_the_count(live_auction, first_bidder):
+    auction = (await first_bidder.place_bid(live_auction, 50_000))["auction"]
+
     assert (auction["highestBid"], auction["bidCount"]) == (50_000, 1)
+
+
+async def test_leader_sees_their_status_and_deposit(live_auction, first_bidder):
+    auction = (await first_bidder.place_bid(live_auction, 50_000))["auction"]
+
     assert (auction["myBidStatus"], auction["myHeldDeposit"]) == ("leading", 5_000)
 
 

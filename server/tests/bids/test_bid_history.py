@@ -14,10 +14,15 @@ async def history_path(live_auction, first_bidder, second_bidder):
     return f"/auctions/{live_auction['id']}/bids"
 
 
-async def test_history_is_newest_first_and_marks_own_bids(history_path, second_bidder):
+async def test_history_is_newest_first(history_path, second_bidder):
     bids = await second_bidder.list_items(history_path)
 
     assert [bid["amount"] for bid in bids] == [52_000, 51_000, 50_000]
+
+
+async def test_history_marks_own_bids(history_path, second_bidder):
+    bids = await second_bidder.list_items(history_path)
+
     assert [bid["isMine"] for bid in bids] == [False, True, False]
 
 

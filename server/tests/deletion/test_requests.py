@@ -76,12 +76,19 @@ async def test_cancellation_leaves_other_requests_open(market, partner):
     assert await other_partner.post_json("/deletion-requests") == request
 
 
-async def test_operator_files_an_audited_request_for_a_suspended_partner(market, operator, partner):
+async def test_operator_files_a_request_for_a_suspended_partner(market, operator, partner):
     await market.suspend_partner(partner)
 
     request = await operator.post_json(f"/partners/{partner.id}/deletion-requests")
 
     assert (request["partnerId"], request["status"]) == (partner.id, "open")
+
+
+async def test_filed_request_is_audited(market, operator, partner):
+    await market.suspend_partner(partner)
+
+    await operator.post_json(f"/partners/{partner.id}/deletion-requests")
+
     assert "file_deletion_request" in await list_audit_actions(market, partner.id)
 
 

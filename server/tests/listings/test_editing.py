@@ -25,6 +25,11 @@ async def test_any_operator_can_edit_a_scheduled_auction(market, auction):
     edited_auction = read_json(await send_edit(other_operator, auction, basePrice=45_000))
 
     assert edited_auction["minimumBid"] == 45_000
+
+
+async def test_edit_increases_the_version(auction, operator):
+    edited_auction = read_json(await send_edit(operator, auction, basePrice=45_000))
+
     assert edited_auction["version"] > auction["version"]
 
 

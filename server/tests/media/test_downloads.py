@@ -15,10 +15,15 @@ async def get_url_at(market, vehicle, time):
     return (await get_vehicle(market.operator, vehicle))["thumbUrl"]
 
 
-async def test_url_is_relative_and_keeps_its_extension(uploaded_photo, uploaded_video):
+async def test_url_is_relative(uploaded_photo, uploaded_video):
     urls = [httpx.URL(media["url"]) for media in (uploaded_photo, uploaded_video)]
 
     assert all(url.is_relative_url for url in urls)
+
+
+async def test_url_keeps_its_extension(uploaded_photo, uploaded_video):
+    urls = [httpx.URL(media["url"]) for media in (uploaded_photo, uploaded_video)]
+
     assert [url.path[-4:] for url in urls] == [".jpg", ".mp4"]
 
 

@@ -23,10 +23,13 @@ async def test_rotated_photo_is_served_upright_without_metadata(operator, vehicl
         assert (image.size, dict(image.getexif())) == ((64, 96), {})
 
 
-async def test_video_is_recognized_by_content_and_gets_a_poster(operator, uploaded_video):
+async def test_video_is_recognized_by_content(uploaded_video):
+    assert (uploaded_video["kind"], uploaded_video["durationSec"]) == ("video", 2)
+
+
+async def test_video_gets_a_jpeg_poster(operator, uploaded_video):
     poster = await download_image(operator, uploaded_video["thumbUrl"])
 
-    assert (uploaded_video["kind"], uploaded_video["durationSec"]) == ("video", 2)
     assert poster.format == "JPEG"
 
 

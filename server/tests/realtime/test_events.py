@@ -4,6 +4,7 @@ import pytest
 from sqlalchemy.exc import IntegrityError
 
 from tests.support.auctions import cancel_auction, create_scheduled_auction, get_time, set_time_left
+from tests.support.constraints import add_temporary_constraint
 from tests.support.media_files import build_photo
 from tests.support.payloads import build_auction_terms, build_vehicle
 from tests.support.uploads import upload_file
@@ -12,9 +13,7 @@ PUBLIC_FIELDS = [
     *("id", "status", "version", "highestBid", "minimumBid", "bidCount"),
     *("startAt", "endAt", "originalEndAt", "isEndFinal"),
 ]
-FAIL_SECOND_BID_AT_COMMIT = """
-    ALTER TABLE bids ADD CONSTRAINT fault UNIQUE (auction_id) DEFERRABLE INITIALLY DEFERRED
-"""
+FAIL_SECOND_BID_AT_COMMIT = "UNIQUE (auction_id) DEFERRABLE INITIALLY DEFERRED"
 
 
 async def receive_pending_events(market, socket):
@@ -178,12 +177,9 @@ async def test_bid_that_fails_at_commit_publishes_nothing(
 ):
     await first_bidder.place_bid(live_auction, 50_000)
     socket = await subscribe_client(first_bidder)
-    await market.execute_sql(FAIL_SECOND_BID_AT_COMMIT)
 
-    try:
+    async with add_temporary_constraint(market, "bids", FAIL_SECOND_BID_AT_COMMIT):
         with pytest.raises(IntegrityError):
             await second_bidder.send_bid(live_auction, 51_000)
-    finally:
-        await market.execute_sql("ALTER TABLE bids DROP CONSTRAINT fault")
 
     assert await receive_pending_events(market, socket) == []

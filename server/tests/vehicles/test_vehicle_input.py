@@ -47,10 +47,16 @@ async def test_invalid_field_is_named(operator, field_name, value):
     assert list(response.json()["details"]["fields"]) == [field_name]
 
 
-async def test_text_is_trimmed_and_a_blank_variant_is_null(market):
-    vehicle = await market.create_vehicle(make=" Royal  Enfield ", variant=" ")
+async def test_text_is_trimmed(market):
+    vehicle = await market.create_vehicle(make=" Royal  Enfield ")
 
-    assert (vehicle["make"], vehicle["variant"]) == ("Royal Enfield", None)
+    assert vehicle["make"] == "Royal Enfield"
+
+
+async def test_blank_variant_is_null(market):
+    vehicle = await market.create_vehicle(variant=" ")
+
+    assert vehicle["variant"] is None
 
 
 async def test_year_changes_at_midnight_in_india(market):
