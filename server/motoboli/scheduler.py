@@ -9,35 +9,18 @@ from datetime import UTC
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from motoboli.auctions.jobs import close_expired_auctions, open_due_auctions, send_closing_reminders
-from motoboli.auth.codes import delete_expired_codes
-from motoboli.auth.sessions import delete_expired_sessions
 from motoboli.context import AppContext
 from motoboli.core.errors import DatabaseUnavailableError
 from motoboli.core.tasks import cancel_tasks
 from motoboli.deletion.jobs import erase_due_accounts
-from motoboli.idempotency.service import delete_expired_keys
 from motoboli.mail.jobs import deliver_outbox
-from motoboli.mail.service import delete_expired_mail
 from motoboli.payments.jobs import recheck_pending_top_ups
-from motoboli.rate_limits.service import delete_expired_events
+from motoboli.retention import delete_expired_rows
 from motoboli.vehicles.jobs import delete_unlisted_vehicles
 
 logger = logging.getLogger(__name__)
 
 Job = Callable[[AppContext], Awaitable[None]]
-
-
-async def delete_expired_rows(context: AppContext) -> None:
-    for delete_rows in (
-        delete_expired_codes,
-        delete_expired_events,
-        delete_expired_keys,
-        delete_expired_mail,
-        delete_expired_sessions,
-    ):
-        async with context.database.begin_transaction() as session:
-            await delete_rows(session, context.clock.now())
-
 
 # In the order in which run_all_jobs runs them: mail follows every job that queues mail.
 JOB_INTERVAL_SECONDS: dict[Job, int] = {
