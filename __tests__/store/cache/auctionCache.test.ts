@@ -27,6 +27,7 @@ function useAuctionQueries() {
     detail: api.useGetAuctionQuery({ auctionId }).data,
     wallet: api.useGetWalletQuery().data,
     placeBid: api.usePlaceBidMutation()[0],
+    setProxyBid: api.useSetProxyBidMutation()[0],
     watchAuction: api.useWatchAuctionMutation()[0],
   };
 }
@@ -170,6 +171,35 @@ describe('responses', () => {
 
     expect(result.current.items[0]?.myBidStatus).toBe('leading');
     expect(result.current.detail?.myBidStatus).toBe('leading');
+  });
+
+  it('keeps a new proxy maximum when an earlier poll is answered later', async () => {
+    const { result, fakeApi, realtime } = await renderAuctionQueries();
+    const poll = fakeApi.deferResponse('GET /auctions/*');
+    await realtime.sendEvent({ type: 'resync' });
+    fakeApi.setResponse('PUT /auctions/*/proxy-bid', {
+      auction: buildAuction({ myMaximumAmount: 70_000 }),
+    });
+    const proxyBidRequest = { maximumAmount: 70_000 };
+    await act(() => result.current.setProxyBid({ auctionId, proxyBidRequest }));
+
+    poll.resolve(buildAuction({ myMaximumAmount: 60_000 }));
+    await flushUpdates();
+
+    expect(result.current.detail?.myMaximumAmount).toBe(70_000);
+  });
+
+  it('keeps isWatched when an earlier poll is answered later', async () => {
+    const { result, fakeApi, realtime } = await renderAuctionQueries();
+    const poll = fakeApi.deferResponse('GET /auctions');
+    await realtime.sendEvent({ type: 'resync' });
+    fakeApi.setResponse('PUT /auctions/*/watch');
+    await act(() => result.current.watchAuction({ auctionId }));
+
+    poll.resolve(buildPage([buildAuction({ isWatched: false })]));
+    await flushUpdates();
+
+    expect(result.current.items[0]?.isWatched).toBe(true);
   });
 
   it('sets isWatched before the server answers', async () => {

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 
 import type { AuctionSummary, BidStatus } from '../../services/generatedApi';
-import { spacing, type Tone } from '../../theme/tokens';
+import type { Tone } from '../../theme/tokens';
 import { formatRupees } from '../../utils/format/formatNumber';
-import { Column } from '../ui/Column';
 import { FlashOnChange } from '../ui/FlashOnChange';
 import { Text } from '../ui/Text';
 
@@ -22,47 +21,31 @@ interface MyBidAmountsProps {
   onPress: () => void;
 }
 
-/** Extends the touch area of the card's header, which is the accessible control. */
+/** Has no row of its own, which Yoga would stretch until the adjacent button wraps. */
 export function MyBidAmounts({
   auction,
   onPress,
 }: MyBidAmountsProps): ReactElement {
   const { t } = useTranslation('myBids');
-  const { id, highestBid, myBidStatus } = auction;
+  const { id, highestBid, myBidStatus, myTopBid } = auction;
 
   return (
-    <Pressable
-      accessible={false}
-      tabIndex={-1}
-      onPress={onPress}
-      style={styles.amounts}
-    >
+    <>
       <FlashingAmount
         auctionId={id}
         label={t('myTopBid')}
-        amount={getMyTopBid(auction)}
+        amount={myTopBid}
+        onPress={onPress}
       />
       <FlashingAmount
         auctionId={id}
         label={t('highestBid')}
         amount={highestBid}
         tone={myBidStatus ? HIGHEST_BID_TONES[myBidStatus] : undefined}
+        onPress={onPress}
       />
-    </Pressable>
+    </>
   );
-}
-
-/** A socket event omits myTopBid, but a price within myMaximumAmount is the proxy's bid. */
-function getMyTopBid({
-  highestBid,
-  myMaximumAmount,
-  myTopBid,
-}: AuctionSummary): number | null {
-  const isProxyLeading =
-    highestBid !== null &&
-    myMaximumAmount !== null &&
-    highestBid <= myMaximumAmount;
-  return isProxyLeading ? highestBid : myTopBid;
 }
 
 interface FlashingAmountProps {
@@ -70,19 +53,27 @@ interface FlashingAmountProps {
   label: string;
   amount: number | null;
   tone?: Tone;
+  onPress: () => void;
 }
 
+/** Extends the touch area of the card's header, which is the accessible control. */
 function FlashingAmount({
   auctionId,
   label,
   amount,
   tone,
+  onPress,
 }: FlashingAmountProps): ReactElement | null {
   if (amount === null) {
     return null;
   }
   return (
-    <Column style={styles.amount}>
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={onPress}
+      style={styles.amount}
+    >
       <Text variant="caption" tone="muted">
         {label}
       </Text>
@@ -91,17 +82,11 @@ function FlashingAmount({
           {formatRupees(amount)}
         </Text>
       </FlashOnChange>
-    </Column>
+    </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
   // The large flexGrow keeps the adjacent button compact until it wraps to its own line.
-  amounts: {
-    flexGrow: 100,
-    maxWidth: 236,
-    flexDirection: 'row',
-    gap: spacing.sm,
-  },
-  amount: { flexGrow: 1 },
+  amount: { flexGrow: 100 },
 });

@@ -4,6 +4,11 @@ import type {
   AuctionSummary,
 } from '../../services/generatedApi';
 import type { AppThunk, RootState } from '../types';
+import {
+  isUpdateApplicable,
+  mergeAuction,
+  type AuctionUpdate,
+} from './mergeAuction';
 
 export const AUCTION_ENDPOINTS = [
   'auctions',
@@ -22,9 +27,6 @@ interface AuctionQuery {
 }
 
 type AuctionData = AuctionSummary | { pages: { items: AuctionSummary[] }[] };
-
-/** An update without a version always applies. */
-type AuctionUpdate = Pick<AuctionSummary, 'id'> & Partial<AuctionSummary>;
 
 /** queryData must belong to one of AUCTION_ENDPOINTS. */
 function extractAuctions(queryData: unknown): AuctionSummary[] {
@@ -55,6 +57,19 @@ export function updateCachedAuction(update: AuctionUpdate): AppThunk {
           ),
         );
       }
+    }
+  };
+}
+
+/**
+ * Writes the viewer's own change now, and again after each running query. A proxy maximum or
+ * isWatched changes no version, so a response that predates the change would overwrite it.
+ */
+export function applyViewerChange(update: AuctionUpdate): AppThunk {
+  return dispatch => {
+    dispatch(updateCachedAuction(update));
+    for (const query of dispatch(api.util.getRunningQueriesThunk())) {
+      void query.then(() => dispatch(updateCachedAuction(update)));
     }
   };
 }
@@ -115,20 +130,5 @@ function patchQueryData(
   }
   extractAuctions(data)
     .filter(auction => isUpdateApplicable(auction, update))
-    .forEach(auction => patchAuction(auction, update));
-}
-
-function isUpdateApplicable(
-  auction: AuctionSummary,
-  { id, version = Infinity }: AuctionUpdate,
-): boolean {
-  return auction.id === id && auction.version <= version;
-}
-
-function patchAuction(auction: AuctionSummary, update: AuctionUpdate): void {
-  // A list item and a detail differ in their fields and in the shape of vehicle.
-  const sharedFields = Object.entries(update).filter(
-    ([field]) => field in auction && field !== 'vehicle',
-  );
-  Object.assign(auction, Object.fromEntries(sharedFields));
+    .forEach(auction => mergeAuction(auction, update));
 }

@@ -3,6 +3,7 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { api } from '../../services/api';
 import type { StartListening } from '../types';
 import {
+  applyViewerChange,
   AUCTION_ENDPOINTS,
   restoreNewerAuctions,
   updateCachedAuction,
@@ -38,7 +39,7 @@ export function addAuctionListeners(startListening: StartListening): void {
   startListening({
     matcher: isBidResponse,
     effect: ({ payload }, { dispatch }) =>
-      dispatch(updateCachedAuction(payload.auction)),
+      dispatch(applyViewerChange(payload.auction)),
   });
 }
 
@@ -69,7 +70,7 @@ function addWatchListeners(startListening: StartListening): void {
       matcher: isRequestAction,
       effect: ({ meta }, { dispatch }) =>
         dispatch(
-          updateCachedAuction({
+          applyViewerChange({
             id: meta.arg.originalArgs.auctionId,
             isWatched:
               meta.requestStatus === 'rejected' ? !isWatched : isWatched,
