@@ -1,10 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { OfflineBannerHost } from '../../../src/components/common/OfflineBannerHost';
 import { QueryView } from '../../../src/components/common/QueryView';
 import { usePollingOptions } from '../../../src/hooks/queries/usePollingOptions';
 import { api } from '../../../src/services/api';
+import { appBackgrounded } from '../../../src/store/ui/appStateSlice';
 import { buildWallet } from '../../support/factories/wallet';
 import { FakeApi } from '../../support/FakeApi';
 import { renderWithProviders } from '../../support/renderWithProviders';
@@ -97,4 +98,46 @@ it('clears the stale marker after a successful poll', async () => {
   await advanceTime(30_000);
 
   expect(screen.queryByText(/Could not refresh/)).not.toBeOnTheScreen();
+});
+
+describe('a pending refresh', () => {
+  const REFRESHING_TEXT = 'Refreshing. Last updated today, 4:00 pm';
+
+  async function startRefresh(dataAgeMs: number) {
+    const { fakeApi, store } = renderWithProviders(<WalletTotal />);
+    await flushUpdates();
+    act(() => {
+      store.dispatch(appBackgrounded());
+    });
+    await advanceTime(dataAgeMs);
+    fakeApi.deferResponse('GET /wallet');
+    act(() => {
+      store.dispatch(api.util.invalidateTags(['Wallet']));
+    });
+    await flushUpdates();
+  }
+
+  it('dates old data once the request is slow', async () => {
+    await startRefresh(120_000);
+
+    await advanceTime(1_500);
+
+    expect(screen.getByText(REFRESHING_TEXT)).toBeOnTheScreen();
+  });
+
+  it('shows no marker in its first second', async () => {
+    await startRefresh(120_000);
+
+    await advanceTime(1_000);
+
+    expect(screen.queryByText(REFRESHING_TEXT)).not.toBeOnTheScreen();
+  });
+
+  it('shows no marker for recent data', async () => {
+    await startRefresh(30_000);
+
+    await advanceTime(1_500);
+
+    expect(screen.queryByText(REFRESHING_TEXT)).not.toBeOnTheScreen();
+  });
 });

@@ -33,6 +33,7 @@ export const common = {
     errorTitle: 'We could not load this',
     stale: 'Could not refresh',
     staleSince: 'Could not refresh. Updated {{time}}',
+    refreshing: 'Refreshing. Last updated {{time}}',
   },
   offline: {
     title: 'You are offline.',
