@@ -10,6 +10,11 @@ import { advanceTime, flushUpdates } from '../../support/timers';
 import { pressButton, typeText } from '../../support/userActions';
 
 const EMAIL = 'asha@example.com';
+const INVALID_CODE_ERROR = {
+  status: 401,
+  code: 'invalid_code',
+  message: 'That code is not right.',
+} as const;
 
 async function renderSignIn() {
   const context = await renderApp({ partner: null });
@@ -99,6 +104,16 @@ describe('SignIn', () => {
     expect(fakeApi.getRequests('POST /auth/code')).toHaveLength(1);
   });
 
+  it('opens code entry for an earlier code without requesting a new one', async () => {
+    const { fakeApi } = await renderSignIn();
+    await typeText('E-mail', EMAIL);
+
+    await pressButton('I already have a code');
+
+    expect(getCurrentRoute().name).toBe('CodeEntry');
+    expect(fakeApi.getRequests('POST /auth/code')).toHaveLength(0);
+  });
+
   it('offers to enter the previous code when rate limited', async () => {
     const { fakeApi } = await renderSignIn();
     fakeApi.setError('POST /auth/code', {
@@ -142,15 +157,29 @@ describe('CodeEntry', () => {
 
   it("shows the server's message for a wrong code", async () => {
     const { fakeApi } = await renderCodeEntry();
-    fakeApi.setError('POST /auth/verify', {
-      status: 401,
-      code: 'invalid_code',
-      message: 'That code is not right.',
-    });
+    fakeApi.setError('POST /auth/verify', INVALID_CODE_ERROR);
 
     await typeText('6-digit code', '000000');
 
     expect(screen.getByText('That code is not right.')).toBeOnTheScreen();
+  });
+
+  it('clears the field after a wrong code', async () => {
+    const { fakeApi } = await renderCodeEntry();
+    fakeApi.setError('POST /auth/verify', INVALID_CODE_ERROR);
+
+    await typeText('6-digit code', '000000');
+
+    expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
+  });
+
+  it('keeps the code after a timeout', async () => {
+    const { fakeApi } = await renderCodeEntry();
+    fakeApi.setTimeoutError('POST /auth/verify');
+
+    await typeText('6-digit code', '012345');
+
+    expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('012345');
   });
 
   it('counts down until a new code can be sent', async () => {

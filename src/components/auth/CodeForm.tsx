@@ -29,7 +29,7 @@ export function CodeForm({
   const [code, setCode] = useState('');
   const [verifyCode, { error, isLoading, reset: clearError }] =
     api.useVerifyCodeMutation();
-  const isCodeInvalid = getResponseError(error)?.code === 'invalid_code';
+  const isCodeInvalid = isInvalidCodeError(error);
 
   async function submitCode(completeCode: string): Promise<void> {
     const result = await verifyCode({
@@ -37,6 +37,9 @@ export function CodeForm({
     });
     if (result.data) {
       onVerified?.();
+    } else if (isInvalidCodeError(result.error)) {
+      // A full field would ignore a pasted or autofilled code.
+      setCode('');
     }
   }
 
@@ -49,6 +52,11 @@ export function CodeForm({
     if (nextCode.length === CODE_LENGTH) {
       void submitCode(nextCode);
     }
+  }
+
+  function resetForm(): void {
+    setCode('');
+    clearError();
   }
 
   return (
@@ -68,7 +76,11 @@ export function CodeForm({
         isLoading={isLoading}
         onPress={() => submitCode(code)}
       />
-      <ResendCodeLink email={email} onResend={() => changeCode('')} />
+      <ResendCodeLink email={email} onResend={resetForm} />
     </Column>
   );
+}
+
+function isInvalidCodeError(error: unknown): boolean {
+  return getResponseError(error)?.code === 'invalid_code';
 }

@@ -26,7 +26,11 @@ export function ResendCodeLink({
   const { t } = useTranslation('auth');
   const getServerTime = useGetServerTime();
   const [sentAtMs, setSentAtMs] = useState(getServerTime);
-  const remainingMs = useCountdown(sentAtMs + RESEND_INTERVAL_MS);
+  // The countdown's clock can be up to a second behind sentAtMs.
+  const remainingMs = Math.min(
+    useCountdown(sentAtMs + RESEND_INTERVAL_MS),
+    RESEND_INTERVAL_MS,
+  );
   const [requestCode, { error, isLoading, isSuccess }] =
     api.useRequestCodeMutation();
 

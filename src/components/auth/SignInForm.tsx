@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormSubmission } from '../../hooks/forms/useFormSubmission';
 import { api } from '../../services/api';
-import { getResponseError } from '../../services/apiError';
 import { emailFormSchema } from '../../utils/schemas/emailSchema';
 import { ErrorBanner } from '../common/ErrorBanner';
 import { Button } from '../ui/Button';
@@ -30,7 +29,6 @@ export function SignInForm({ onCodeSent }: SignInFormProps): ReactElement {
       onCodeSent(email);
     },
   );
-  const isRateLimited = getResponseError(submitError)?.code === 'rate_limited';
 
   return (
     <Column gap="lg">
@@ -47,13 +45,12 @@ export function SignInForm({ onCodeSent }: SignInFormProps): ReactElement {
         isLoading={isSubmitting}
         onPress={submitForm}
       />
-      {isRateLimited && (
-        <Button
-          label={t('signInForm.enterExistingCode')}
-          variant="secondary"
-          onPress={form.handleSubmit(({ email }) => onCodeSent(email))}
-        />
-      )}
+      {/* The OS can end the app while the user reads the mail with the code. */}
+      <Button
+        label={t('signInForm.enterExistingCode')}
+        variant="secondary"
+        onPress={form.handleSubmit(({ email }) => onCodeSent(email))}
+      />
     </Column>
   );
 }
