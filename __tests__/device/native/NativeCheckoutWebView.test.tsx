@@ -70,11 +70,21 @@ it.each(['error', 'renderProcessGone', 'contentProcessDidTerminate'])(
   eventName => {
     const { onLoadError } = renderCheckout();
 
-    fireEvent(screen.root, eventName);
+    fireEvent(screen.root, eventName, { nativeEvent: { url: RETURN_URL } });
 
     expect(onLoadError).toHaveBeenCalled();
   },
 );
+
+it('reloads the page after the web view has tried to load a UPI link', () => {
+  const { onLoadError } = renderCheckout();
+  const firstWebView = screen.root;
+
+  fireEvent(firstWebView, 'error', { nativeEvent: { url: UPI_URL } });
+
+  expect(screen.root).not.toBe(firstWebView);
+  expect(onLoadError).not.toHaveBeenCalled();
+});
 
 it('reports a 5xx response as a load error', () => {
   const { onLoadError } = renderCheckout();

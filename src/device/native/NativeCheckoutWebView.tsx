@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { WebView, type WebViewNavigation } from 'react-native-webview';
 
 import { classifyCheckoutLink } from '../checkoutLinks';
@@ -15,12 +15,23 @@ export function NativeCheckoutWebView({
   onLoadError,
   onExternalLink,
 }: CheckoutWebViewProps): ReactElement {
+  const [webViewKey, setWebViewKey] = useState(0);
+
   function shouldLoadRequest(request: WebViewNavigation): boolean {
     const linkKind = classifyCheckoutLink(request.url, url);
     if (linkKind === 'external') {
       onExternalLink(request.url);
     }
     return linkKind === 'page';
+  }
+
+  function handleError(failedUrl: string): void {
+    if (classifyCheckoutLink(failedUrl, url) === 'external') {
+      // Android loads a link itself if shouldLoadRequest takes over 250 ms, and loses the page.
+      setWebViewKey(webViewKey + 1);
+    } else {
+      onLoadError();
+    }
   }
 
   function handleHttpError(statusCode: number): void {
@@ -32,13 +43,14 @@ export function NativeCheckoutWebView({
 
   return (
     <WebView
+      key={webViewKey}
       source={{ uri: url }}
       accessibilityLabel={accessibilityLabel}
       originWhitelist={ALL_ORIGINS}
       onShouldStartLoadWithRequest={shouldLoadRequest}
       onLoad={({ nativeEvent }) => onNavigate(nativeEvent.url)}
       onHttpError={({ nativeEvent }) => handleHttpError(nativeEvent.statusCode)}
-      onError={onLoadError}
+      onError={({ nativeEvent }) => handleError(nativeEvent.url)}
       // The OS can end the page's process while a UPI app is in the foreground.
       onRenderProcessGone={onLoadError}
       onContentProcessDidTerminate={onLoadError}
