@@ -1,6 +1,7 @@
 import { createRoot } from 'react-dom/client';
 
 import { App } from '../src/App';
+import { createStore } from '../src/store/createStore';
 import { browserDeviceAdapters } from './device/browserDeviceAdapters';
 import { API_URL } from './preview/devServerClient';
 import { PhoneInsetsProvider } from './preview/PhoneInsetsProvider';
@@ -18,6 +19,7 @@ createRoot(document.getElementById('root') as HTMLElement).render(
     <PreviewPage />
   ) : (
     <App
+      store={createStore({ device: browserDeviceAdapters, apiUrl: API_URL })}
       device={browserDeviceAdapters}
       apiUrl={API_URL}
       InsetsProvider={isInPhoneFrame ? PhoneInsetsProvider : undefined}

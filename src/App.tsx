@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { AppProviders, type AppProvidersProps } from './AppProviders';
 import { ErrorBoundary } from './components/common/ErrorBoundary';
@@ -10,36 +10,19 @@ import { useRealtimeUpdates } from './hooks/lifecycle/useRealtimeUpdates';
 import { useAppSelector } from './hooks/useStore';
 import { AppNavigation } from './navigation/AppNavigation';
 import { api } from './services/api';
-import type { ServiceOptions } from './services/serviceContext';
-import { createStore } from './store/createStore';
 import { selectAuthStatus } from './store/session/authSlice';
 
-type AppProps = ServiceOptions & Pick<AppProvidersProps, 'InsetsProvider'>;
-
-export function App({ InsetsProvider, ...options }: AppProps): ReactElement {
-  const [store] = useState(() => createStore(options));
-
+export function App(props: Omit<AppProvidersProps, 'children'>): ReactElement {
   return (
-    <AppProviders
-      store={store}
-      device={options.device}
-      apiUrl={options.apiUrl}
-      InsetsProvider={InsetsProvider}
-    >
-      <AppContent />
+    <AppProviders {...props}>
+      <ErrorBoundary>
+        <ThemedStatusBar />
+        <ServerSynchronization />
+        <OfflineBannerHost>
+          <AppNavigation />
+        </OfflineBannerHost>
+      </ErrorBoundary>
     </AppProviders>
-  );
-}
-
-export function AppContent(): ReactElement {
-  return (
-    <ErrorBoundary>
-      <ThemedStatusBar />
-      <ServerSynchronization />
-      <OfflineBannerHost>
-        <AppNavigation />
-      </OfflineBannerHost>
-    </ErrorBoundary>
   );
 }
 

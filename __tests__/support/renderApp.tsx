@@ -1,8 +1,7 @@
 import { CommonActions } from '@react-navigation/native';
 import { act, render } from '@testing-library/react-native';
 
-import { AppContent } from '../../src/App';
-import { AppProviders } from '../../src/AppProviders';
+import { App } from '../../src/App';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import type { RootStackParamList } from '../../src/navigation/types';
 import {
@@ -18,13 +17,7 @@ export async function renderApp(options?: TestOptions): Promise<TestContext> {
   const context = createTestContext(options);
 
   render(
-    <AppProviders
-      store={context.store}
-      device={context.device}
-      apiUrl={API_URL}
-    >
-      <AppContent />
-    </AppProviders>,
+    <App store={context.store} device={context.device} apiUrl={API_URL} />,
   );
   await flushUpdates();
   return context;
