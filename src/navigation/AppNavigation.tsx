@@ -1,7 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { ToastHost } from '../components/common/ToastHost';
 import { useAppSelector } from '../hooks/useStore';
 import { AccountLoadingScreen } from '../screens/auth/AccountLoadingScreen';
 import {
@@ -46,7 +45,6 @@ export function AppNavigation(): ReactElement | null {
       documentTitle={{ enabled: false }}
     >
       <RootNavigator accessLevel={accessLevel} />
-      <ToastHost />
     </NavigationContainer>
   );
 }

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
+import { ToastHost } from '../components/common/ToastHost';
 import { AuctionDetailScreen } from '../screens/auctions/AuctionDetailScreen';
 import { BidHistoryScreen } from '../screens/auctions/BidHistoryScreen';
 import { InspectionReportScreen } from '../screens/auctions/InspectionReportScreen';
@@ -39,7 +40,10 @@ export function RootNavigator({
   const isOperator = accessLevel === 'operator';
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      layout={renderWithToasts}
+    >
       {accessLevel === 'anonymous' && (
         <Stack.Group>
           <Stack.Screen name="Welcome" component={WelcomeScreen} />
@@ -108,5 +112,20 @@ export function RootNavigator({
         </Stack.Group>
       )}
     </Stack.Navigator>
+  );
+}
+
+function renderWithToasts({
+  state,
+  children,
+}: {
+  state: { index: number };
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <>
+      {children}
+      <ToastHost hasBackButton={state.index > 0} />
+    </>
   );
 }

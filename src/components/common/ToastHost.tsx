@@ -17,10 +17,16 @@ import { NOTIFICATION_APPEARANCE } from './notificationAppearance';
 
 export const TOAST_DURATION_MS = 5_000;
 
-export function ToastHost(): ReactElement {
+interface ToastHostProps {
+  /** Moves the toasts below the header, so that they do not cover the button. */
+  hasBackButton: boolean;
+}
+
+export function ToastHost({ hasBackButton }: ToastHostProps): ReactElement {
   const toasts = useAppSelector(selectToasts);
   const insets = useSafeAreaInsets();
-  const positionStyle = { top: insets.top + spacing.sm };
+  const headerOffset = hasBackButton ? spacing.xs + sizes.touchTarget : 0;
+  const positionStyle = { top: insets.top + headerOffset + spacing.sm };
 
   return (
     <Column gap="sm" style={[styles.host, positionStyle]}>
