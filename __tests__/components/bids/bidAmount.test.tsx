@@ -128,6 +128,18 @@ describe('confirm step', () => {
     expect(fakeApi.getRequests(BID_ROUTE)).toHaveLength(0);
   });
 
+  it('changes to a risen minimum only when the partner chooses it', async () => {
+    const fakeApi = await renderBidSheet();
+    await reviewBid();
+    fakeApi.setResponse(AUCTION_ROUTE, buildAuctionWithBid(52_000));
+    await advanceTime(3_000);
+    expect(screen.getByText('Confirm ₹50,000')).toBeOnTheScreen();
+
+    await pressButton('Change my bid to ₹52,500');
+
+    expect(screen.getByText('Confirm ₹52,500')).toBeOnTheScreen();
+  });
+
   it('ignores a second tap on Confirm while the request is pending', async () => {
     const fakeApi = await renderBidSheet();
     fakeApi.deferResponse(BID_ROUTE);

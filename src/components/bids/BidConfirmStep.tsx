@@ -22,12 +22,14 @@ interface BidConfirmStepProps {
   auction: AuctionDetail;
   offer: BidOffer;
   isSubmitting: boolean;
+  onReviewAmount: (amount: number) => void;
 }
 
 export function BidConfirmStep({
   auction,
   offer: { mode, amount },
   isSubmitting,
+  onReviewAmount,
 }: BidConfirmStepProps): ReactElement {
   const { t } = useTranslation('bidding');
   const deposit = calculateDeposit(amount, auction.depositRule);
@@ -57,6 +59,14 @@ export function BidConfirmStep({
           message={t('confirm.priceChangedMessage', {
             amount: formatRupees(minimumAmount),
           })}
+          actions={[
+            {
+              label: t('confirm.changeToMinimum', {
+                amount: formatRupees(minimumAmount),
+              }),
+              onPress: () => onReviewAmount(minimumAmount),
+            },
+          ]}
         />
       )}
       {isUnusuallyHigh(amount, auction) && (

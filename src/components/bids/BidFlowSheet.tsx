@@ -72,6 +72,7 @@ export function BidFlowSheet({
               auction={auction}
               offer={step.offer}
               isSubmitting={step.isSubmitting}
+              onReviewAmount={flow.reviewAmount}
             />
           ),
           footer: (

@@ -51,8 +51,8 @@ export const bidding = {
     unusuallyHigh: 'Check this amount',
     unusuallyHighMessage: 'It is far above the market value of {{amount}}.',
     priceChanged: 'The price has gone up',
-    priceChangedMessage:
-      'The minimum bid is now {{amount}}. Go back to raise your bid.',
+    priceChangedMessage: 'The minimum bid is now {{amount}}.',
+    changeToMinimum: 'Change my bid to {{amount}}',
     terms: {
       single:
         'A bid cannot be taken back. Your deposit is released if you are outbid.',
