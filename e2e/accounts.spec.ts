@@ -20,7 +20,7 @@ test('a rejected partner reads the reason and returns to the queue with new deta
   const partner = await registerPartner(api, { businessName: 'Malwa Motors' });
   const operatorPage = await openApp(operator);
   await clickCardButton(operatorPage, 'Malwa Motors', 'Reject');
-  await submitDialog(operatorPage, 'Reject dealer', {
+  await submitDialog(operatorPage, 'Reject partner', {
     Reason: 'Add your trade licence',
   });
   await expect(operatorPage.getByText('Registration rejected')).toBeVisible();

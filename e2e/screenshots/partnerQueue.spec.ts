@@ -64,7 +64,7 @@ test('Partner search with long names, and a conflict', async ({
 
   await clickCardButton(page, partner.businessName, 'Reject');
   await operator.api.post(`/partners/${partner.id}/verify`);
-  await submitDialog(page, 'Reject dealer', {
+  await submitDialog(page, 'Reject partner', {
     Reason: 'The licence has expired',
   });
   await expect(page.getByText('is now verified')).toBeVisible();

@@ -58,6 +58,36 @@ it("shows the server's reason for rejecting a file", async () => {
 });
 
 it.each([
+  { status: 413, code: 'payload_too_large' },
+  {
+    status: 422,
+    code: 'validation_failed',
+    details: { fields: { file: 'Damaged' } },
+  },
+] as const)('offers no retry for a file rejected with $code', async error => {
+  const { device, fakeApi } = await openMediaStep();
+  fakeApi.setError(UPLOAD_ROUTE, { ...error, message: 'Choose another file.' });
+
+  await addFromLibrary(device, buildLocalPhoto());
+
+  expect(screen.getByText('Rejected')).toBeOnTheScreen();
+  expect(screen.queryByText('Retry')).not.toBeOnTheScreen();
+});
+
+it('offers a retry after a rejection that is not about the file', async () => {
+  const { device, fakeApi } = await openMediaStep();
+  fakeApi.setError(UPLOAD_ROUTE, {
+    status: 409,
+    code: 'media_limit_reached',
+    message: 'A listing can have at most 12 photos.',
+  });
+
+  await addFromLibrary(device, buildLocalPhoto());
+
+  expect(screen.getByText('Retry')).toBeOnTheScreen();
+});
+
+it.each([
   [
     'a video over 60 s',
     [buildLocalVideo({ durationSec: 75 })],

@@ -63,7 +63,7 @@ describe('Verify and Reinstate', () => {
 
 describe('Reject and Suspend', () => {
   it.each([
-    ['pending', 'Reject', 'Reject dealer', 'reject'],
+    ['pending', 'Reject', 'Reject partner', 'reject'],
     ['verified', 'Suspend', 'Suspend partner', 'suspend'],
   ] as const)(
     'sends the reason for a %s partner',
@@ -85,7 +85,7 @@ describe('Reject and Suspend', () => {
 
     await pressButton('Reject');
     await typeText('Reason', '  ');
-    await pressButton('Reject dealer');
+    await pressButton('Reject partner');
 
     expect(screen.getByText(/^Enter a reason/)).toBeOnTheScreen();
     expect(fakeApi.getRequests('POST /partners/*/reject')).toHaveLength(0);
@@ -98,10 +98,21 @@ describe('Reject and Suspend', () => {
 
     await pressButton('Reject');
     await typeText('Reason', 'No licence');
-    await pressButton('Reject dealer');
+    await pressButton('Reject partner');
 
     expect(screen.getByText(CONFLICT_TITLE)).toBeOnTheScreen();
     expect(screen.getByText(CONFLICT_ERROR.message)).toBeOnTheScreen();
+  });
+
+  it('offers no second attempt after a conflict', async () => {
+    const { fakeApi } = await renderPartnerQueue();
+    fakeApi.setError('POST /partners/*/reject', CONFLICT_ERROR);
+
+    await pressButton('Reject');
+    await typeText('Reason', 'No licence');
+    await pressButton('Reject partner');
+
+    expect(screen.queryByText('Reject partner')).not.toBeOnTheScreen();
   });
 
   it('keeps the reason when the dialog is closed and reopened', async () => {

@@ -70,7 +70,7 @@ export function FormDialog<Values extends FieldValues, Output>({
         isConflict ? 'common:actions.close' : 'common:actions.cancel',
       )}
       isLoading={isSubmitting}
-      onConfirm={submitForm}
+      onConfirm={isConflict ? null : submitForm}
       onCancel={cancelDialog}
     >
       <FormProvider {...form}>{children}</FormProvider>

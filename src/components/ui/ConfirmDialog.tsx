@@ -20,7 +20,8 @@ interface ConfirmDialogProps {
   message: string;
   confirmLabel: string;
   cancelLabel: string;
-  onConfirm: () => void;
+  /** Null leaves only the cancel button. */
+  onConfirm: (() => void) | null;
   onCancel: () => void;
   icon?: IconName;
   isDestructive?: boolean;
@@ -72,7 +73,10 @@ export function ConfirmDialog({
       statusBarTranslucent
       style={styles.modal}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.container, isShortWindow && styles.narrowMargins]}
+      >
         <View
           onAccessibilityEscape={requestCancel}
           style={[styles.dialog, insetStyle, !isVisible && styles.closing]}
@@ -100,12 +104,14 @@ export function ConfirmDialog({
             {children}
             {error ? <Banner tone="negative" message={error} /> : null}
             <Column gap="md">
-              <Button
-                label={confirmLabel}
-                variant={isDestructive ? 'destructive' : 'primary'}
-                isLoading={isLoading}
-                onPress={onConfirm}
-              />
+              {onConfirm && (
+                <Button
+                  label={confirmLabel}
+                  variant={isDestructive ? 'destructive' : 'primary'}
+                  isLoading={isLoading}
+                  onPress={onConfirm}
+                />
+              )}
               <Button
                 label={cancelLabel}
                 variant="secondary"
@@ -129,6 +135,7 @@ const useStyles = createThemedStyles(({ colors, radii }) => ({
     paddingHorizontal: spacing.xxl,
     pointerEvents: 'box-none',
   },
+  narrowMargins: { paddingHorizontal: spacing.md },
   dialog: {
     width: '100%',
     maxWidth: 400,

@@ -180,6 +180,7 @@ export const listing = {
     percent: '{{percent}}%',
     processing: 'Processing',
     uploadingLabel: 'Uploading {{name}}',
+    invalid: 'Rejected',
     retry: 'Retry',
     retryLabel: 'Retry {{name}}',
     retryAll: 'Retry all',

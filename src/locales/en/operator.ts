@@ -40,11 +40,11 @@ export const operator = {
       },
       verified: {
         title: 'No verified partners yet',
-        message: 'Verify a dealer under Pending so that they can bid.',
+        message: 'Verify a partner under Pending so that they can bid.',
       },
       rejected: {
         title: 'No rejected partners',
-        message: 'A dealer that you reject stays here until they resubmit.',
+        message: 'A partner that you reject stays here until they resubmit.',
       },
       suspended: {
         title: 'No suspended partners',
@@ -64,11 +64,11 @@ export const operator = {
   },
   reject: {
     action: 'Reject',
-    title: 'Reject this dealer?',
+    title: 'Reject this partner?',
     message:
       '{{name}} will see your reason, and can correct their details and resubmit.',
     placeholder: 'e.g. We could not find your trade licence',
-    confirm: 'Reject dealer',
+    confirm: 'Reject partner',
     success: 'Registration rejected',
   },
   suspend: {

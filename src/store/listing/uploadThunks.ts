@@ -92,12 +92,26 @@ function handleUploadError(
     }
 
     const message = getErrorMessage(error);
-    const errorMessage = isOutcomeUnknown(error) ? null : message;
-    dispatch(uploadChanged({ id, status: 'failed', errorMessage }));
+    dispatch(
+      uploadChanged({
+        id,
+        status: 'failed',
+        errorMessage: isOutcomeUnknown(error) ? null : message,
+        isFileInvalid: isInvalidFileError(error),
+      }),
+    );
     // The draft of an edit or relist ends with its screen, so no tile shows this failure.
     if (draft === undefined) {
       const title = i18n.t(`listing:media.${media.kind}.notUploaded`);
       dispatch(toastShown({ tone: 'negative', title, message }));
     }
   };
+}
+
+function isInvalidFileError(error: unknown): boolean {
+  const responseError = getResponseError(error);
+  return (
+    responseError?.code === 'payload_too_large' ||
+    responseError?.details.fields?.file !== undefined
+  );
 }

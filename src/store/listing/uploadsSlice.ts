@@ -22,15 +22,18 @@ export interface Upload {
   progress: number;
   /** The server's reason for rejecting the file. Null after a network failure. */
   errorMessage: string | null;
+  /** True if the server rejected the file's size or content, which no retry can change. */
+  isFileInvalid: boolean;
 }
 
 type UploadChange = Pick<Upload, 'id'> &
-  Partial<Pick<Upload, 'status' | 'progress' | 'errorMessage'>>;
+  Partial<Omit<Upload, 'draftId' | 'media'>>;
 
 const QUEUED_STATE = {
   status: 'queued',
   progress: 0,
   errorMessage: null,
+  isFileInvalid: false,
 } as const;
 
 const initialState: Upload[] = [];

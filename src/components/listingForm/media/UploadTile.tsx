@@ -19,7 +19,7 @@ interface UploadTileProps {
 }
 
 export function UploadTile({
-  upload: { media, status, progress },
+  upload: { media, status, progress, isFileInvalid },
   name,
   onRetry,
   onRemove,
@@ -38,10 +38,18 @@ export function UploadTile({
 
   return (
     <View style={styles.tile}>
-      {media.kind === 'photo' && (
+      {media.kind === 'photo' && !isFileInvalid && (
         <RemoteImage uri={media.previewUri} style={StyleSheet.absoluteFill} />
       )}
-      {status === 'failed' ? (
+      {status === 'failed' && isFileInvalid && (
+        <View style={[styles.overlay, styles.failed]}>
+          <Icon name="alert-circle-outline" size={26} tone="onFill" />
+          <Text variant="label" tone="onFill">
+            {t('media.invalid')}
+          </Text>
+        </View>
+      )}
+      {status === 'failed' && !isFileInvalid && (
         <PressableScale
           aria-label={t('media.retryLabel', { name })}
           onPress={onRetry}
@@ -52,7 +60,8 @@ export function UploadTile({
             {t('media.retry')}
           </Text>
         </PressableScale>
-      ) : (
+      )}
+      {status !== 'failed' && (
         <View style={styles.overlay}>
           <Text variant="label" tone="onFill" isTabular numberOfLines={1}>
             {getProgressText()}
