@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { VehicleDetail } from '../../services/generatedApi';
 import { createThemedStyles } from '../../theme/createThemedStyles';
+import { sizes, spacing } from '../../theme/tokens';
 import { groupDigits } from '../../utils/format/formatNumber';
 import { formatFuelType } from '../../utils/format/formatVehicle';
 import { Icon, type IconName } from '../ui/Icon';
@@ -61,9 +62,12 @@ interface SpecTileProps {
 
 function SpecTile({ icon, label, value }: SpecTileProps): ReactElement {
   const styles = useStyles();
+  const rowWidth = useWindowDimensions().width - 2 * sizes.gutter;
+  // Three tiles fill a row; one with a long value widens instead of breaking a word.
+  const widthStyle = { minWidth: Math.floor((rowWidth - 2 * spacing.sm) / 3) };
 
   return (
-    <View accessible style={styles.tile}>
+    <View accessible style={[styles.tile, widthStyle]}>
       <Icon name={icon} size={18} tone="brand" />
       <View>
         <Text variant="caption" tone="muted">
@@ -75,11 +79,9 @@ function SpecTile({ icon, label, value }: SpecTileProps): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
-  // Three tiles share a row; one with a long value widens instead of breaking a word.
+const useStyles = createThemedStyles(({ colors, radii }) => ({
   tile: {
     flexGrow: 1,
-    minWidth: '30%',
     maxWidth: '100%',
     gap: spacing.xs,
     paddingVertical: 10,

@@ -42,6 +42,7 @@ export function QueueChips<Value extends string>({
             }
             isSelected={option.value === value}
             onPress={() => onChange(option.value)}
+            grow
           />
         ))}
       </ChipGroup>

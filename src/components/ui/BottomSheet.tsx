@@ -79,7 +79,12 @@ export function BottomSheet({
             onPress={requestClose}
           />
         </Animated.View>
-        <KeyboardAvoidingView behavior="padding" style={styles.container}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          // The keyboard may cover the padding for the bottom inset.
+          keyboardVerticalOffset={-insets.bottom}
+          style={styles.container}
+        >
           <Animated.View
             onAccessibilityEscape={requestClose}
             style={[styles.sheet, insetStyle, sheetStyle]}

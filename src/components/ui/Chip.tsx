@@ -79,7 +79,7 @@ const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
   },
-  narrowPadding: { paddingHorizontal: spacing.xs },
+  narrowPadding: { paddingHorizontal: 6 },
   selected: { borderColor: colors.brand, backgroundColor: colors.brand },
   label: { flexShrink: 1 },
 }));

@@ -50,5 +50,9 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   scroll: { marginHorizontal: -sizes.gutter },
-  scrollContent: { gap: spacing.sm, paddingHorizontal: sizes.gutter },
+  scrollContent: {
+    flexGrow: 1,
+    gap: spacing.sm,
+    paddingHorizontal: sizes.gutter,
+  },
 });

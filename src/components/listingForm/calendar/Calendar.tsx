@@ -76,8 +76,12 @@ export function Calendar({
 }
 
 const styles = StyleSheet.create({
-  // Extends into the sheet's padding, so that seven 44-point days fit a 320-point screen.
-  calendar: { marginHorizontal: -14 },
+  // On a 320-point screen, seven full touch targets extend into the sheet's padding.
+  calendar: {
+    width: '100%',
+    minWidth: 7 * sizes.touchTarget,
+    alignSelf: 'center',
+  },
   column: { flex: 1 },
   week: { minHeight: sizes.touchTarget },
 });
