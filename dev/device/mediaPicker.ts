@@ -7,7 +7,10 @@ import { createLocalMedia, encodePhoto, readDurationSec } from './mediaFiles';
 
 export const mediaPicker: MediaPicker = {
   async pickMedia(options) {
-    const files = await chooseFiles(options);
+    const files = await chooseFiles(options).catch(() => null);
+    if (files === null) {
+      return { status: 'denied' };
+    }
     if (files.length === 0) {
       return { status: 'cancelled' };
     }
@@ -16,6 +19,7 @@ export const mediaPicker: MediaPicker = {
   },
 };
 
+/** Rejects if the browser does not allow the picker to open. */
 function chooseFiles({
   kind,
   selectionLimit,
@@ -29,7 +33,7 @@ function chooseFiles({
   return new Promise<File[]>(resolve => {
     input.onchange = () => resolve(Array.from(input.files ?? []));
     input.oncancel = () => resolve([]);
-    input.click();
+    input.showPicker();
   }).finally(() => input.remove());
 }
 

@@ -9,12 +9,14 @@ import {
   AUCTION_DETAIL_PATH,
   overrideAuctionDetail,
 } from '../support/auctionOverrides';
+import { placeBid } from '../support/auctions';
 import { openAuction, openSearchResult } from '../support/bidding';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test as baseTest } from '../support/fixtures';
 import {
   disconnectNetwork,
   failRequests,
+  restartWithSocket,
   stallRequests,
 } from '../support/network';
 import { SEEDED_MODELS } from '../support/seededModels';
@@ -103,15 +105,6 @@ const END_STATES = [
       myBidStatus: null,
     },
   },
-  {
-    name: 'cancelled',
-    endsInSeconds: 100,
-    fields: {
-      status: 'cancelled',
-      myBidStatus: 'void',
-      cancellationReason: 'The seller withdrew the vehicle.',
-    },
-  },
 ] as const;
 
 for (const { name, endsInSeconds, fields } of END_STATES) {
@@ -127,6 +120,30 @@ for (const { name, endsInSeconds, fields } of END_STATES) {
     await captureScreen(page, `auction-detail/${name}`);
   });
 }
+
+test('cancellation and its toast', async ({
+  createAuction,
+  createPartner,
+  openApp,
+  operator,
+}) => {
+  const auction = await createAuction({ vehicle: { model: 'Scram 411' } });
+  const partner = await createPartner();
+  await placeBid(partner, auction, 52_000);
+  const page = await openApp(partner);
+  await restartWithSocket(page);
+  await openSearchResult(page, 'Scram 411');
+
+  await operator.api.post(`/auctions/${auction.id}/cancel`, {
+    reason: 'The seller withdrew the vehicle.',
+  });
+  const dismissButton = page.getByRole('button', { name: 'Dismiss' });
+  await expect(dismissButton).toBeVisible();
+  await captureScreen(page, 'auction-detail/toast');
+
+  await expect(dismissButton).toBeHidden();
+  await captureScreen(page, 'auction-detail/cancelled');
+});
 
 test('long names, large amounts and a failed photo', async ({ page }) => {
   await overrideAuctionDetail(page, ({ vehicle }) => ({

@@ -1,3 +1,4 @@
+import type { PartnerProfile } from '../../src/services/generatedApi';
 import { placeBid } from '../support/auctions';
 import { captureScreen } from '../support/captureScreen';
 import { openDataDeletion, requestDeletion } from '../support/deletion';
@@ -40,4 +41,20 @@ test('Data deletion with a leading bid', async ({
   await expect(page.getByText('View my bids')).toBeVisible();
 
   await captureScreen(page, 'deletion/leading-auction');
+});
+
+test('Postponed deletion', async ({ apiUrl, createPartner, openApp }) => {
+  const partner = await createPartner();
+  const profile = await partner.api.get<PartnerProfile>('/me');
+  const page = await openApp(partner);
+  await page.route(`${apiUrl}/me`, route =>
+    route.fulfill({ json: { ...profile, removalAt: profile.createdAt } }),
+  );
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await page.getByText('Review or cancel').click();
+  await expect(
+    page.getByText('Your data was due to be erased on', { exact: true }),
+  ).toBeVisible();
+
+  await captureScreen(page, 'deletion/postponed');
 });

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Page } from '@playwright/test';
 
 import { captureScreen } from '../support/captureScreen';
@@ -68,6 +70,37 @@ test('Invalid file', async ({ operator, openApp }) => {
 
   await expect(page.getByText('Photo 1 was not accepted')).toBeVisible();
   await captureScreen(page, 'listing-form/media-invalid');
+});
+
+test('Library access denied', async ({ operator, openApp }) => {
+  const page = await openApp(operator);
+  await completeVehicleStep(page, 'Classic 350');
+  await page.evaluate(() => {
+    HTMLInputElement.prototype.showPicker = () => {
+      throw new DOMException('', 'NotAllowedError');
+    };
+  });
+
+  await clickButton(page, 'Add photos from the library');
+
+  await expect(page.getByText('Open Settings')).toBeVisible();
+  await captureScreen(page, 'listing-form/media-denied');
+});
+
+test('Expired draft', async ({ apiUrl, operator, openApp }) => {
+  const page = await openApp(operator);
+  await completeVehicleStep(page, 'Classic 350');
+  await addPhotos(page, 'side');
+  await expect(getCoverPhoto(page)).toBeVisible();
+  await clickButton(page, 'Close listing');
+  await page.route(`${apiUrl}/vehicles/*`, route =>
+    route.continue({ url: `${apiUrl}/vehicles/${randomUUID()}` }),
+  );
+
+  await clickButton(page, 'New listing');
+
+  await expect(page.getByText('This draft is over a week old')).toBeVisible();
+  await captureScreen(page, 'listing-form/media-expired');
 });
 
 test('Inspection step', async ({ operator, openApp }) => {
@@ -143,4 +176,8 @@ test('Failed and successful save', async ({ operator, openApp }) => {
     page.getByRole('heading', { name: 'Listing scheduled' }),
   ).toBeVisible();
   await captureScreen(page, 'listing-form/saved');
+
+  await clickButton(page, 'Done');
+  await expect(page.getByLabel('Edit Royal Enfield Classic 350')).toBeVisible();
+  await captureScreen(page, 'my-listings/after-save');
 });

@@ -1,3 +1,4 @@
+import { overrideAuctionDetail } from '../support/auctionOverrides';
 import { captureScreen } from '../support/captureScreen';
 import { chooseOption, clickButton, fillField } from '../support/controls';
 import { expect, test } from '../support/fixtures';
@@ -104,4 +105,18 @@ test('Edit while loading', async ({ operator, createAuction, openApp }) => {
   await clickButton(page, 'Edit Royal Enfield Guerrilla 450');
 
   await captureScreen(page, 'my-listings/edit-loading');
+});
+
+test('Edit after the auction has opened', async ({ operator, openApp }) => {
+  const page = await openApp(operator);
+  await overrideAuctionDetail(page, () => ({ status: 'live' }));
+  await openMyListings(page, 'Scheduled');
+
+  await page
+    .getByRole('button', { name: /^Edit / })
+    .first()
+    .click();
+
+  await expect(page.getByText('This listing cannot be edited')).toBeVisible();
+  await captureScreen(page, 'my-listings/not-editable');
 });

@@ -45,6 +45,16 @@ test('Add Funds during a deletion request', async ({
   await captureScreen(page, 'top-up/add-funds-deletion-pending');
 });
 
+test('Checkout while loading', async ({ createPartner, openApp }) => {
+  const page = await openApp(await createPartner());
+  await stallRequests(page, /^\/dev\/checkout\//);
+  await openWallet(page);
+  await startTopUp(page, 10_000);
+  await expect(page.getByTitle('Payment page')).toBeAttached();
+
+  await captureScreen(page, 'top-up/checkout-loading');
+});
+
 test('Checkout failing to load, then loaded', async ({
   createPartner,
   openApp,

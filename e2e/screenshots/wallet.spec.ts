@@ -116,6 +116,7 @@ test('Wallet stale, then offline', async ({ createPartner, openApp }) => {
   await expect(page.getByText('Could not refresh')).toBeVisible();
   await captureScreen(page, 'wallet/stale');
 
+  await page.unrouteAll();
   await page.context().setOffline(true);
   await expect(page.getByText('Reconnect to add')).toBeVisible();
   await captureScreen(page, 'wallet/offline');

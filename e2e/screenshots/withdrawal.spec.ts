@@ -74,6 +74,8 @@ test('Withdraw offline, with a pending withdrawal', async ({
   const page = await openApp(partner);
   await openWithdraw(page);
   await expect(page.getByText('₹20,000 is already waiting')).toBeVisible();
+  await captureScreen(page, 'withdrawal/saved-account');
+
   await page.context().setOffline(true);
   await expect(page.getByText('Reconnect to withdraw funds.')).toBeVisible();
 

@@ -4,42 +4,30 @@ import type { PlaywrightTestConfig } from '@playwright/test';
 
 import { findChromiumPath } from './chromium';
 import type { SuiteOptions } from './fixtures';
+import {
+  buildApiServer,
+  buildLoopbackUrl,
+  buildPreviewServer,
+  ROOT_DIRECTORY,
+} from './webServers';
 
-const ROOT_DIRECTORY = path.join(__dirname, '../..');
-const STARTUP_TIMEOUT_MS = 300_000;
 const TEST_TIMEOUT_MS = 240_000;
 const STEP_TIMEOUT_MS = 30_000;
 
 interface SuiteSettings {
   name: string;
-  defaultApiPort: number;
+  /** The preview takes the next port. */
+  apiPort: number;
   hasSeedData: boolean;
-}
-
-/** Returns the URL of databaseName on the PostgreSQL server of DATABASE_URL. */
-function buildDatabaseUrl(databaseName: string): string {
-  const url = new URL(process.env.DATABASE_URL ?? 'postgresql:///');
-  url.pathname = `/${databaseName}`;
-  return url.href;
 }
 
 /** Configures a suite that runs against its own dev server, database and preview build. */
 export function createConfig({
   name,
-  defaultApiPort,
+  apiPort,
   hasSeedData,
 }: SuiteSettings): PlaywrightTestConfig<SuiteOptions> {
-  const apiPort = Number(process.env.E2E_API_PORT ?? defaultApiPort);
-  const previewPort = Number(process.env.E2E_PREVIEW_PORT ?? apiPort + 1);
-  const databaseName =
-    process.env.E2E_DATABASE_NAME ?? `motoboli_${name}_${apiPort}`;
-  const apiUrl = `http://127.0.0.1:${apiPort}`;
-  const previewUrl = `http://127.0.0.1:${previewPort}`;
-  const ports = {
-    API_PORT: String(apiPort),
-    PREVIEW_PORT: String(previewPort),
-  };
-  const viteArguments = `--config dev/vite.config.ts --outDir ../build/preview/${name} --logLevel error`;
+  const previewPort = apiPort + 1;
 
   return {
     outputDir: path.join(ROOT_DIRECTORY, 'build/test-results', name),
@@ -51,9 +39,9 @@ export function createConfig({
     timeout: TEST_TIMEOUT_MS,
     expect: { timeout: STEP_TIMEOUT_MS },
     use: {
-      apiUrl,
+      apiUrl: buildLoopbackUrl(apiPort),
       hasSeedData,
-      baseURL: previewUrl,
+      baseURL: buildLoopbackUrl(previewPort),
       viewport: { width: 390, height: 844 },
       actionTimeout: STEP_TIMEOUT_MS,
       screenshot: 'only-on-failure',
@@ -63,28 +51,8 @@ export function createConfig({
       },
     },
     webServer: [
-      {
-        name: 'server',
-        command: 'exec scripts/start-e2e-server',
-        cwd: ROOT_DIRECTORY,
-        env: {
-          ...ports,
-          DATABASE_URL: buildDatabaseUrl(databaseName),
-          SEED_DATA: String(hasSeedData),
-        },
-        url: `${apiUrl}/health`,
-        timeout: STARTUP_TIMEOUT_MS,
-        // The default SIGKILL would prevent the script from dropping the database.
-        gracefulShutdown: { signal: 'SIGTERM', timeout: 30_000 },
-      },
-      {
-        name: 'preview',
-        command: `npx vite build ${viteArguments} && npx vite preview ${viteArguments}`,
-        cwd: ROOT_DIRECTORY,
-        env: ports,
-        url: previewUrl,
-        timeout: STARTUP_TIMEOUT_MS,
-      },
+      buildApiServer(apiPort, { SEED_DATA: String(hasSeedData) }),
+      buildPreviewServer(previewPort, apiPort),
     ],
   };
 }
