@@ -140,6 +140,18 @@ export default defineConfig(
       ],
     },
   },
+  // tsc does not check the tests, so ESLint has to report their undefined names.
+  {
+    files: ['__tests__/**'],
+    languageOptions: {
+      globals: {
+        Response: 'readonly',
+        WebSocketCloseEvent: 'readonly',
+        WebSocketMessageEvent: 'readonly',
+      },
+    },
+    rules: { 'no-undef': 'error' },
+  },
   {
     files: ['jest.setup.js'],
     languageOptions: { globals: { jest: 'readonly' } },

@@ -23,6 +23,8 @@ module.exports = {
     `node_modules/(?!(${PACKAGES_TO_TRANSFORM.join('|')})/)`,
   ],
   clearMocks: true,
+  // A worker grows with each test file, and a large one misses Jest's 500 ms exit timeout.
+  workerIdleMemoryLimit: '512MB',
   // With a cold cache, the first render in a file transforms React Native's lazy modules.
   testTimeout: 120_000,
 };

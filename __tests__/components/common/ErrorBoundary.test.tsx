@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import type { ReactElement } from 'react';
 import { Text } from 'react-native';
 
 import { ErrorBoundary } from '../../../src/components/common/ErrorBoundary';
@@ -7,7 +8,7 @@ import { pressButton } from '../../support/userActions';
 
 it('renders its children again after Restart', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
-  const Content = jest.fn((): React.ReactElement => {
+  const Content = jest.fn((): ReactElement => {
     throw new Error('Render error');
   });
   renderWithProviders(
