@@ -1,8 +1,4 @@
-import {
-  countCodePoints,
-  formatPhone,
-  getInitials,
-} from '../../src/utils/text';
+import { countCodePoints, getInitials } from '../../src/utils/text';
 
 describe('countCodePoints', () => {
   it.each([
@@ -24,14 +20,5 @@ describe('getInitials', () => {
     ['', ''],
   ])('abbreviates %j as %j', (name, expected) => {
     expect(getInitials(name)).toBe(expected);
-  });
-});
-
-describe('formatPhone', () => {
-  it.each([
-    ['9000000123', '90000 00123'],
-    ['18001234567', '18001234567'],
-  ])('formats %j as %j', (phone, expected) => {
-    expect(formatPhone(phone)).toBe(expected);
   });
 });

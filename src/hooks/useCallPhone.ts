@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDevice } from '../device/DeviceContext';
 import { toastShown } from '../store/ui/toastsSlice';
-import { formatPhone } from '../utils/text';
+import { formatPhone } from '../utils/format/formatPhone';
 import { useAppDispatch } from './useStore';
 
 /** Returns a function that opens the dialler with a 10-digit Indian number. */

@@ -25,6 +25,7 @@ export async function sendRequest(
   { body, ...config }: ApiRequest,
   { dispatch, extra, signal }: BaseQueryApi,
 ): Promise<QueryReturnValue<unknown, ApiError, undefined>> {
+  // RTK Query types extra as unknown. createStore passes the ServiceContext.
   const context = extra as ServiceContext;
   const { token } = context;
   const sentAtMs = getMonotonicTimeMs();

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PartnerContact } from '../../services/generatedApi';
-import { formatPhone } from '../../utils/text';
+import { formatPhone } from '../../utils/format/formatPhone';
 import { DetailRow } from '../ui/DetailRow';
 import { SummaryPanel } from '../ui/SummaryPanel';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { PartnerProfile } from '../../services/generatedApi';
-import { formatPhone } from '../../utils/text';
+import { formatPhone } from '../../utils/format/formatPhone';
 import { Avatar } from '../ui/Avatar';
 import { Card } from '../ui/Card';
 import { DetailRow } from '../ui/DetailRow';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useCallPhone } from '../../hooks/useCallPhone';
 import type { PartnerContact } from '../../services/generatedApi';
-import { formatPhone } from '../../utils/text';
+import { formatPhone } from '../../utils/format/formatPhone';
 import { Column } from '../ui/Column';
 import { DetailRow } from '../ui/DetailRow';
 import { Icon } from '../ui/Icon';

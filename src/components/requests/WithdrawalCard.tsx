@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useCallPhone } from '../../hooks/useCallPhone';
 import type { WithdrawalItem } from '../../services/generatedApi';
 import { formatRupees } from '../../utils/format/formatNumber';
-import { formatPhone } from '../../utils/text';
+import { formatPhone } from '../../utils/format/formatPhone';
 import { AgeBadge } from '../queues/AgeBadge';
 import { QueueCard } from '../queues/QueueCard';
 import { Banner } from '../ui/Banner';

@@ -8,7 +8,7 @@ import { useCurrentPartner } from '../../hooks/useCurrentPartner';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import type { BankAccount, WalletSummary } from '../../services/generatedApi';
 import { formatRupees } from '../../utils/format/formatNumber';
-import { formatPhone } from '../../utils/text';
+import { formatPhone } from '../../utils/format/formatPhone';
 import { ErrorBanner } from '../common/ErrorBanner';
 import { OfflineNote } from '../common/OfflineNote';
 import { UnsavedChangesGuard } from '../common/UnsavedChangesGuard';

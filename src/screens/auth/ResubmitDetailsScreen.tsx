@@ -13,8 +13,8 @@ import { useFormSubmission } from '../../hooks/forms/useFormSubmission';
 import { useCurrentPartner } from '../../hooks/useCurrentPartner';
 import type { RootScreenProps } from '../../navigation/types';
 import { api } from '../../services/api';
+import { formatPhone } from '../../utils/format/formatPhone';
 import { partnerDetailsSchema } from '../../utils/schemas/partnerSchemas';
-import { formatPhone } from '../../utils/text';
 
 export function ResubmitDetailsScreen({
   navigation,

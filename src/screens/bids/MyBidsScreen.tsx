@@ -23,6 +23,7 @@ export function MyBidsScreen(): ReactElement {
   );
   const refreshProps = usePullToRefresh(countsQuery.refetch);
   const counts = countsQuery.currentData;
+  // QueryView does this only while there are no bids.
   useQueryFreshness(countsQuery);
 
   return (

@@ -59,6 +59,7 @@ export function addOfflineCacheListeners(startListening: StartListening): void {
       if (hasData || value === undefined) {
         return;
       }
+      // TypeScript cannot relate endpointName to the types of arg and value.
       const entries = [{ endpointName, arg, value }] as QueryEntries;
       dispatch(
         api.util.upsertQueryEntries(entries, { keepRequestState: true }),
