@@ -6,7 +6,7 @@ from fastapi import FastAPI
 from motoboli.context import Adapters, AppContext
 from motoboli.core.error_handlers import add_error_handlers
 from motoboli.core.errors import ErrorBody
-from motoboli.core.middleware import BodyLimitMiddleware
+from motoboli.core.middleware import BodyLimitMiddleware, NoStoreMiddleware
 from motoboli.core.settings import Settings
 from motoboli.realtime.listener import EventListener
 from motoboli.routers import ROUTERS
@@ -42,6 +42,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.state.context = context
     app.state.scheduler = scheduler
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     add_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

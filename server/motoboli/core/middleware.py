@@ -51,6 +51,21 @@ class BodyLimitMiddleware:
         await self.app(scope, receive_within_limit if scope["type"] == "http" else receive, send)
 
 
+class NoStoreMiddleware:
+    """Keeps responses out of a phone's HTTP cache, which is on disk and outlives a sign-out."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        async def send_with_cache_control(message: Message) -> None:
+            if message["type"] == "http.response.start":
+                MutableHeaders(scope=message).setdefault("Cache-Control", "no-store")
+            await send(message)
+
+        await self.app(scope, receive, send_with_cache_control)
+
+
 class HttpsOnlyMiddleware:
     """Rejects unencrypted requests, except health checks, and sends HSTS."""
 

@@ -96,3 +96,9 @@ async def test_deleted_file_is_not_found(operator, vehicle, uploaded_photo):
     response = await operator.get(uploaded_photo["url"])
 
     assert get_error(response) == (404, "not_found")
+
+
+async def test_file_can_be_cached_for_a_week(market, uploaded_photo):
+    response = await market.operator.request("GET", uploaded_photo["url"])
+
+    assert response.headers["Cache-Control"] == "private, max-age=604800, immutable"
