@@ -35,7 +35,7 @@ class SeedListing(VehicleInput):
 
 
 def read_seed_listings() -> list[SeedListing]:
-    """Return the listings in the order of their start times, with the cancelled ones last."""
+    """Return the listings in the order of their start times."""
     with LISTINGS_PATH.open(newline="") as file:
         listings = [SeedListing.model_validate(row) for row in csv.DictReader(file)]
-    return sorted(listings, key=lambda item: (bool(item.cancellation_reason), item.start_minutes))
+    return sorted(listings, key=lambda listing: listing.start_minutes)
