@@ -10,7 +10,11 @@ import {
   submitBid,
 } from './support/bidding';
 import { expect, test } from './support/fixtures';
-import { dropNextResponse } from './support/network';
+import {
+  dropNextResponse,
+  restartWithSocket,
+  stallRequests,
+} from './support/network';
 
 async function submitProxyBid(
   page: Page,
@@ -36,6 +40,32 @@ test('a proxy bid keeps the partner ahead of a competing bid', async ({
   await placeBid(await createPartner(), auction, 52_000);
 
   await expect(page.getByText('You are leading at ₹52,500.')).toBeVisible();
+});
+
+test('a proxy bid is shown as leading when a competing bid overtakes its response', async ({
+  createAuction,
+  createPartner,
+  openApp,
+}) => {
+  const auction = await createAuction();
+  const partner = await createPartner();
+  const competitor = await createPartner();
+  await placeBid(partner, auction, 50_000);
+  await placeBid(competitor, auction, 51_000);
+  const page = await openApp(partner);
+  await restartWithSocket(page);
+  await openAuction(page);
+  await stallRequests(page, `/auctions/${auction.id}`);
+  await page.route(/proxy-bid$/, async route => {
+    const response = await route.fetch();
+    await placeBid(competitor, auction, 53_000);
+    await page.getByText('Highest bid ₹53,500').waitFor();
+    await route.fulfill({ response });
+  });
+
+  await submitProxyBid(page, 60_000);
+
+  await expect(page.getByText('You are leading at ₹53,500.')).toBeVisible();
 });
 
 test('the leader changes the maximum of a proxy bid', async ({

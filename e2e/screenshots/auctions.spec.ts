@@ -83,6 +83,20 @@ test('Auctions after failed requests', async ({ page }) => {
   await captureScreen(page, 'auctions/offline');
 });
 
+test('Saved auctions during a slow refresh', async ({ page }) => {
+  // Writes to storage are throttled.
+  await page.waitForFunction(() =>
+    JSON.stringify(sessionStorage).includes('auctions('),
+  );
+  // Any response would correct the app's estimate of the server time.
+  await stallRequests(page, /^\/(auction|bids|me$|notifications|wallet)/);
+  await page.clock.setSystemTime(Date.now() + 120_000);
+  await page.reload();
+  await expect(page.getByText('Refreshing. Last updated')).toBeVisible();
+
+  await captureScreen(page, 'auctions/refreshing');
+});
+
 test('No auctions', async ({ page, operator, apiUrl }) => {
   const json = await operator.api.get('/auctions', {
     search: 'no-such-vehicle',

@@ -53,3 +53,10 @@ test('Declined transfer', async ({ operator, page, topUp }) => {
 
   await captureScreen(page, 'bank-transfer/declined');
 });
+
+test('Invalid link', async ({ page, topUp }) => {
+  await page.goto(`${topUp.checkoutUrl}0`);
+  await expect(page.getByText('link no longer works')).toBeVisible();
+
+  await captureScreen(page, 'bank-transfer/invalid-link');
+});

@@ -1,16 +1,14 @@
 import type { Page } from '@playwright/test';
-import type axeCore from 'axe-core';
+import axeCore from 'axe-core';
 
-/** The page's global, which the script at AXE_SCRIPT_PATH defines. */
+/** The page's global, which axeCore.source defines. */
 declare const axe: typeof axeCore;
-
-const AXE_SCRIPT_PATH = require.resolve('axe-core/axe.min.js');
 
 /** Returns one line for each element with a serious or critical axe violation. */
 export async function findSeriousViolations(page: Page): Promise<string[]> {
   // Loading the script takes longer than a run, so each page loads it once.
   if (await page.evaluate(() => typeof axe === 'undefined')) {
-    await page.addScriptTag({ path: AXE_SCRIPT_PATH });
+    await page.evaluate(axeCore.source);
   }
   const violations = await page.evaluate(async () => {
     const results = await axe.run({

@@ -1,13 +1,16 @@
 import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
 
 import { BrandLogo } from '../../components/auth/BrandLogo';
 import { QueryFallback } from '../../components/common/QueryFallback';
 import { Column } from '../../components/ui/Column';
 import { Screen } from '../../components/ui/Screen';
 import { api } from '../../services/api';
+import { useTheme } from '../../theme/useTheme';
 
 /** Shows when the keychain has a token but storage has no profile for it. */
 export function AccountLoadingScreen(): ReactElement {
+  const { tones } = useTheme();
   const profileQuery = api.useGetMeQuery();
 
   return (
@@ -16,8 +19,9 @@ export function AccountLoadingScreen(): ReactElement {
         <QueryFallback
           query={profileQuery}
           skeleton={
-            <Column align="center">
+            <Column align="center" gap="xxl">
               <BrandLogo />
+              <ActivityIndicator aria-hidden color={tones.brand.foreground} />
             </Column>
           }
         />
