@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../../theme/tokens';
 import { Column } from '../ui/Column';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
@@ -27,7 +28,7 @@ export function CodeFormHeading({
         <Text variant="bodyLarge" tone="muted">
           {t('code.description')}
         </Text>
-        <Row gap="md">
+        <Row wrap style={styles.emailRow}>
           <Text variant="subheading" style={styles.email}>
             {email}
           </Text>
@@ -44,5 +45,6 @@ export function CodeFormHeading({
 }
 
 const styles = StyleSheet.create({
-  email: { flexShrink: 1 },
+  emailRow: { columnGap: spacing.md },
+  email: { maxWidth: '100%' },
 });

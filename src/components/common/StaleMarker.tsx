@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useHasElapsed } from '../../hooks/time/useHasElapsed';
 import { useGetServerTime } from '../../hooks/time/useServerTime';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { getDataTime, type QueryResult } from '../../services/queryResult';
+import { spacing } from '../../theme/tokens';
 import { formatInlineDateTime } from '../../utils/format/formatDate';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
@@ -66,11 +67,16 @@ function DelayedMarker(props: MarkerProps): ReactElement | null {
 
 function Marker({ text, style }: MarkerProps): ReactElement {
   return (
-    <Row role="status" gap="xs" justify="center" wrap style={style}>
+    <Row role="status" gap="xs" justify="center" style={[styles.marker, style]}>
       <Icon name="cloud-alert-outline" size={14} tone="caution" />
-      <Text variant="caption" tone="caution">
+      <Text variant="caption" tone="caution" style={styles.text}>
         {text}
       </Text>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  marker: { paddingHorizontal: spacing.sm },
+  text: { flexShrink: 1 },
+});

@@ -7,7 +7,7 @@ import { api } from '../../services/api';
 import type { AuctionStatus, Listing } from '../../services/generatedApi';
 import { getUniqueItems } from '../../services/queryResult';
 import { PagedList } from '../common/PagedList';
-import { QueueChips } from '../queues/QueueChips';
+import { ChipSelector } from '../ui/ChipSelector';
 import { Column } from '../ui/Column';
 import { CancelAuctionDialog } from './CancelAuctionDialog';
 import { ListingCard } from './ListingCard';
@@ -52,7 +52,7 @@ export function MyListings({
 
   return (
     <Column flex={1}>
-      <QueueChips
+      <ChipSelector
         label={t('list.statusFilter')}
         options={STATUSES.map(value => ({
           value,

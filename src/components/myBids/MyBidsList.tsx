@@ -1,15 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useCountdownRefetch } from '../../hooks/queries/useCountdownRefetch';
 import { usePollingOptions } from '../../hooks/queries/usePollingOptions';
 import { api } from '../../services/api';
 import type { AuctionSummary, MyBidCounts } from '../../services/generatedApi';
-import { sizes, spacing } from '../../theme/tokens';
 import { PagedList } from '../common/PagedList';
-import { Chip } from '../ui/Chip';
-import { ChipGroup } from '../ui/ChipGroup';
+import { ChipSelector } from '../ui/ChipSelector';
 import { MyBidCard } from './MyBidCard';
 import { MyBidsEmptyState } from './MyBidsEmptyState';
 import { MyBidsSkeleton } from './MyBidsSkeleton';
@@ -39,19 +36,15 @@ export function MyBidsList({
 
   return (
     <>
-      <View style={styles.sections}>
-        <ChipGroup label={t('sectionsLabel')}>
-          {SECTIONS.map(section => (
-            <Chip
-              key={section}
-              label={t(`sections.${section}`, { count: counts[section] })}
-              isSelected={section === selectedSection}
-              onPress={() => selectSection(section)}
-              grow
-            />
-          ))}
-        </ChipGroup>
-      </View>
+      <ChipSelector
+        label={t('sectionsLabel')}
+        options={SECTIONS.map(section => ({
+          value: section,
+          label: t(`sections.${section}`, { count: counts[section] }),
+        }))}
+        value={selectedSection}
+        onChange={selectSection}
+      />
       <PagedList
         key={selectedSection}
         query={query}
@@ -67,7 +60,3 @@ export function MyBidsList({
 function renderCard({ item }: { item: AuctionSummary }): ReactElement {
   return <MyBidCard auction={item} />;
 }
-
-const styles = StyleSheet.create({
-  sections: { paddingHorizontal: sizes.gutter, paddingBottom: spacing.md },
-});

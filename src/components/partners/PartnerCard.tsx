@@ -44,7 +44,6 @@ export function PartnerCard({
           label={t('licence')}
           value={partner.licenceNo ?? t('notGiven')}
           selectable
-          wrap
         />
         <ContactRows partner={partner} />
         <EmailStatusRow

@@ -8,10 +8,10 @@ import type {
   PartnerContact,
   PartnerStatus,
 } from '../../services/generatedApi';
-import { QueueChips } from '../queues/QueueChips';
 import { QueueList } from '../queues/QueueList';
 import { QueueSearchField } from '../queues/QueueSearchField';
 import { useQueueDialog } from '../queues/useQueueDialog';
+import { ChipSelector } from '../ui/ChipSelector';
 import { PartnerCard } from './PartnerCard';
 import { PartnerDialog, type PartnerDialogAction } from './PartnerDialog';
 import { PartnersEmptyState } from './PartnersEmptyState';
@@ -45,7 +45,7 @@ export function PartnerQueue({
 
   return (
     <>
-      <QueueChips
+      <ChipSelector
         label={t('queue.statusFilter')}
         options={STATUSES.map(value => ({
           value,

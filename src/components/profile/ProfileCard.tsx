@@ -35,10 +35,10 @@ export function ProfileCard({ partner }: ProfileCardProps): ReactElement {
       </Row>
       <Divider />
       <DetailRow label={t('phone')} value={formatPhone(partner.phone)} />
-      <DetailRow label={t('email')} value={partner.email} wrap />
+      <DetailRow label={t('email')} value={partner.email} />
       <DetailRow label={t('city')} value={partner.city} />
       {partner.licenceNo !== null && (
-        <DetailRow label={t('licence')} value={partner.licenceNo} wrap />
+        <DetailRow label={t('licence')} value={partner.licenceNo} />
       )}
     </Card>
   );

@@ -33,12 +33,7 @@ export function ContactRows({ partner }: ContactRowsProps): ReactElement {
           onPress={() => callPhone(partner.phone)}
         />
       </Row>
-      <DetailRow
-        label={t('card.email')}
-        value={partner.email}
-        selectable
-        wrap
-      />
+      <DetailRow label={t('card.email')} value={partner.email} selectable />
     </>
   );
 }

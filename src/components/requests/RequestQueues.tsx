@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { QueueCounts } from '../../services/generatedApi';
-import { QueueChips } from '../queues/QueueChips';
+import { ChipSelector } from '../ui/ChipSelector';
 import { DeletionQueue } from './DeletionQueue';
 import {
   getInitialRequestKind,
@@ -29,7 +29,7 @@ export function RequestQueues({ counts }: RequestQueuesProps): ReactElement {
 
   return (
     <>
-      <QueueChips
+      <ChipSelector
         label={t('queueFilter')}
         options={REQUEST_KINDS.map(value => ({
           value,

@@ -64,7 +64,6 @@ export function TransferCard({
         <DetailRow
           label={t('transfers.claimedUtr')}
           value={transfer.claimedUtr ?? t('transfers.notReported')}
-          wrap
         />
       </RequestPanel>
     </QueueCard>

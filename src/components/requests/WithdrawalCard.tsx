@@ -51,19 +51,16 @@ export function WithdrawalCard({
           label={t('withdrawals.holder')}
           value={withdrawal.accountHolder}
           selectable
-          wrap
         />
         <DetailRow
           label={t('withdrawals.accountNumber')}
           value={withdrawal.accountNumber}
           selectable
-          wrap
         />
         <DetailRow
           label={t('withdrawals.ifsc')}
           value={withdrawal.ifsc}
           selectable
-          wrap
         />
       </RequestPanel>
       {withdrawal.isFirstPayment && !partner.isErased && (

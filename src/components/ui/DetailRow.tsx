@@ -14,20 +14,18 @@ interface DetailRowProps {
   isTotal?: boolean;
   /** Lets the user copy `value`. */
   selectable?: boolean;
-  /** Moves a `value` that does not fit beside `label` to its own line. */
-  wrap?: boolean;
 }
 
+/** A `value` that does not fit beside `label` takes its own line, so no number is split. */
 export function DetailRow({
   label,
   value,
   valueTone,
   isTotal = false,
   selectable,
-  wrap = false,
 }: DetailRowProps): ReactElement {
   return (
-    <Row accessible align="baseline" wrap={wrap}>
+    <Row accessible align="baseline" wrap>
       <Text
         variant={isTotal ? 'bodyStrong' : 'body'}
         tone={isTotal ? 'neutral' : 'muted'}
@@ -40,7 +38,7 @@ export function DetailRow({
         tone={valueTone}
         align="right"
         selectable={selectable}
-        style={wrap ? styles.wrappingValue : styles.value}
+        style={styles.value}
       >
         {value}
       </Text>
@@ -50,6 +48,5 @@ export function DetailRow({
 
 const styles = StyleSheet.create({
   label: { maxWidth: '56%', marginRight: spacing.md },
-  value: { flex: 1, minWidth: 0 },
-  wrappingValue: { flexGrow: 1, maxWidth: '100%' },
+  value: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -2,22 +2,22 @@ import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import { sizes, spacing } from '../../theme/tokens';
-import { Chip } from '../ui/Chip';
-import { ChipGroup } from '../ui/ChipGroup';
+import { Chip } from './Chip';
+import { ChipGroup } from './ChipGroup';
 
-interface QueueChipsProps<Value extends string> {
+interface ChipSelectorProps<Value extends string> {
   label: string;
   options: { value: Value; label: string; count?: number }[];
   value: Value;
   onChange: (value: NoInfer<Value>) => void;
 }
 
-export function QueueChips<Value extends string>({
+export function ChipSelector<Value extends string>({
   label,
   options,
   value,
   onChange,
-}: QueueChipsProps<Value>): ReactElement {
+}: ChipSelectorProps<Value>): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   const selectedIndex = options.findIndex(option => option.value === value);
 
