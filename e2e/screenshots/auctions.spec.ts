@@ -89,7 +89,10 @@ test('Saved auctions during a slow refresh', async ({ page }) => {
     JSON.stringify(sessionStorage).includes('auctions('),
   );
   // Any response would correct the app's estimate of the server time.
-  await stallRequests(page, /^\/(auction|bids|me$|notifications|wallet)/);
+  await stallRequests(
+    page,
+    /^\/(auction|bids|health|me$|notifications|wallet)/,
+  );
   await page.clock.setSystemTime(Date.now() + 120_000);
   await page.reload();
   await expect(page.getByText('Refreshing. Last updated')).toBeVisible();

@@ -33,6 +33,26 @@ test('Withdraw confirmation', async ({ createPartner, openApp }) => {
   await captureScreen(page, 'withdrawal/unknown-outcome');
 });
 
+test('Withdraw with a saved account', async ({
+  createPartner,
+  operator,
+  openApp,
+}) => {
+  const partner = await createPartner();
+  const { id } = await partner.api.post<{ id: string }>('/withdrawals', {
+    ...BANK_ACCOUNT,
+    amount: 20_000,
+  });
+  await operator.api.post(`/withdrawals/${id}/complete`, {
+    utr: '402918736477',
+  });
+  const page = await openApp(partner);
+  await openWithdraw(page);
+  await expect(page.getByLabel('IFSC')).toHaveValue(BANK_ACCOUNT.ifsc);
+
+  await captureScreen(page, 'withdrawal/saved-account');
+});
+
 test('Withdraw with no balance', async ({ createPartner, openApp }) => {
   const page = await openApp(await createPartner({ balance: 0 }));
   await openWithdraw(page);
@@ -74,8 +94,6 @@ test('Withdraw offline, with a pending withdrawal', async ({
   const page = await openApp(partner);
   await openWithdraw(page);
   await expect(page.getByText('₹20,000 is already waiting')).toBeVisible();
-  await captureScreen(page, 'withdrawal/saved-account');
-
   await page.context().setOffline(true);
   await expect(page.getByText('Reconnect to withdraw funds.')).toBeVisible();
 

@@ -8,7 +8,8 @@
   </svg>
   <h1>This payment link no longer works</h1>
   <p>Go back to your wallet and tap Add Funds to start again.</p>
-  <p>Already paid? Do not pay again. Call our team on {{ support_phone }}.</p>
+  <p>Already paid? Do not pay again. Call our team.</p>
 </section>
 <a class="button primary" href="{{ return_path }}">Back to wallet</a>
+<a class="button secondary" href="tel:+91{{ support_phone }}">Call {{ support_phone }}</a>
 {% endblock %}
