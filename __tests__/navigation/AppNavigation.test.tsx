@@ -1,8 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { ActivityIndicator, Linking } from 'react-native';
 
 import { signOut, startSession } from '../../src/store/session/sessionThunks';
 import { buildOperator, buildPartner } from '../support/factories/partners';
+import { buildQueueCounts } from '../support/factories/requests';
 import { FakeApi } from '../support/FakeApi';
 import { createFakeDevice } from '../support/fakeDevice';
 import { getCurrentRoute, renderApp } from '../support/renderApp';
@@ -51,15 +52,27 @@ describe('session', () => {
 
     expect(getCurrentRoute().name).toBe('Welcome');
   });
+});
 
-  it('offers Retry when the profile of a stored token cannot be loaded', async () => {
+describe('a stored token without a profile', () => {
+  async function renderWithStoredToken(fakeApi: FakeApi) {
+    const device = createFakeDevice({ token: 'stored-token' });
+    await renderApp({ fakeApi, device, partner: null });
+  }
+
+  it('shows a spinner while the profile loads', async () => {
+    const fakeApi = new FakeApi();
+    fakeApi.deferResponse('GET /me');
+
+    await renderWithStoredToken(fakeApi);
+
+    expect(screen.UNSAFE_queryAllByType(ActivityIndicator)).toHaveLength(1);
+  });
+
+  it('offers Retry when the profile cannot be loaded', async () => {
     const fakeApi = new FakeApi();
     fakeApi.setTimeoutError('GET /me');
-    await renderApp({
-      fakeApi,
-      partner: null,
-      device: createFakeDevice({ token: 'stored-token' }),
-    });
+    await renderWithStoredToken(fakeApi);
     fakeApi.setResponse('GET /me', buildPartner());
 
     await pressButton('Retry');
@@ -96,13 +109,15 @@ describe('tab bar', () => {
 
   it("shows the sum of an operator's queues", async () => {
     const fakeApi = new FakeApi();
-    fakeApi.setResponse('GET /queue-counts', {
-      partners: 3,
-      bankTransfers: 1,
-      withdrawals: 1,
-      sales: 2,
-      deletions: 0,
-    });
+    fakeApi.setResponse(
+      'GET /queue-counts',
+      buildQueueCounts({
+        partners: 3,
+        bankTransfers: 1,
+        withdrawals: 1,
+        sales: 2,
+      }),
+    );
 
     await renderApp({ fakeApi, partner: buildOperator() });
 

@@ -9,7 +9,7 @@ import { appBackgrounded } from '../../../src/store/ui/appStateSlice';
 import { buildWallet } from '../../support/factories/wallet';
 import { FakeApi } from '../../support/FakeApi';
 import { renderWithProviders } from '../../support/renderWithProviders';
-import { advanceTime, flushUpdates } from '../../support/timers';
+import { advanceTime, flushUpdates, getTestTime } from '../../support/timers';
 import { pressButton } from '../../support/userActions';
 
 const STALE_TEXT = 'Could not refresh. Updated today, 4:00 pm';
@@ -100,7 +100,7 @@ it('clears the stale marker after a successful poll', async () => {
   expect(screen.queryByText(/Could not refresh/)).not.toBeOnTheScreen();
 });
 
-describe('a pending refresh', () => {
+describe('the refreshing marker', () => {
   const REFRESHING_TEXT = 'Refreshing. Last updated today, 4:00 pm';
 
   async function startRefresh(dataAgeMs: number) {
@@ -110,11 +110,12 @@ describe('a pending refresh', () => {
       store.dispatch(appBackgrounded());
     });
     await advanceTime(dataAgeMs);
-    fakeApi.deferResponse('GET /wallet');
+    const response = fakeApi.deferResponse('GET /wallet');
     act(() => {
       store.dispatch(api.util.invalidateTags(['Wallet']));
     });
     await flushUpdates();
+    return response;
   }
 
   it('dates old data once the request is slow', async () => {
@@ -125,7 +126,7 @@ describe('a pending refresh', () => {
     expect(screen.getByText(REFRESHING_TEXT)).toBeOnTheScreen();
   });
 
-  it('shows no marker in its first second', async () => {
+  it('is hidden in the first second of the request', async () => {
     await startRefresh(120_000);
 
     await advanceTime(1_000);
@@ -133,7 +134,17 @@ describe('a pending refresh', () => {
     expect(screen.queryByText(REFRESHING_TEXT)).not.toBeOnTheScreen();
   });
 
-  it('shows no marker for recent data', async () => {
+  it('is removed when the request ends, even if the data is still old', async () => {
+    const response = await startRefresh(120_000);
+    await advanceTime(90_000);
+
+    response.resolve(buildWallet({ serverTime: getTestTime(121) }));
+    await flushUpdates();
+
+    expect(screen.queryByText(/^Refreshing/)).not.toBeOnTheScreen();
+  });
+
+  it('is hidden for recent data', async () => {
     await startRefresh(30_000);
 
     await advanceTime(1_500);

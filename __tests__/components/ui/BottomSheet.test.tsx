@@ -1,5 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { KeyboardAvoidingView } from 'react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { BottomSheet } from '../../../src/components/ui/BottomSheet';
 import { Text } from '../../../src/components/ui/Text';
@@ -90,4 +92,15 @@ it('stays mounted when reopened during the closing animation', async () => {
   await finishAnimations();
 
   expect(screen.getByText('Content')).toBeOnTheScreen();
+});
+
+it('lets the keyboard cover the bottom inset', () => {
+  render(
+    <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 34, left: 0 }}>
+      <FilterSheet />
+    </SafeAreaInsetsContext>,
+  );
+
+  const { props } = screen.UNSAFE_getByType(KeyboardAvoidingView);
+  expect(props.keyboardVerticalOffset).toBe(-34);
 });

@@ -10,11 +10,7 @@ import { advanceTime, flushUpdates } from '../../support/timers';
 import { pressButton, typeText } from '../../support/userActions';
 
 const EMAIL = 'asha@example.com';
-const INVALID_CODE_ERROR = {
-  status: 401,
-  code: 'invalid_code',
-  message: 'That code is not right.',
-} as const;
+const INVALID_CODE_MESSAGE = 'That code is not right.';
 
 async function renderSignIn() {
   const context = await renderApp({ partner: null });
@@ -27,6 +23,16 @@ async function renderCodeEntry() {
   const context = await renderSignIn();
   await navigateTo('CodeEntry', { email: EMAIL });
   return context;
+}
+
+async function submitWrongCode() {
+  const { fakeApi } = await renderCodeEntry();
+  fakeApi.setError('POST /auth/verify', {
+    status: 401,
+    code: 'invalid_code',
+    message: INVALID_CODE_MESSAGE,
+  });
+  await typeText('6-digit code', '000000');
 }
 
 describe('Welcome', () => {
@@ -156,19 +162,13 @@ describe('CodeEntry', () => {
   });
 
   it("shows the server's message for a wrong code", async () => {
-    const { fakeApi } = await renderCodeEntry();
-    fakeApi.setError('POST /auth/verify', INVALID_CODE_ERROR);
+    await submitWrongCode();
 
-    await typeText('6-digit code', '000000');
-
-    expect(screen.getByText('That code is not right.')).toBeOnTheScreen();
+    expect(screen.getByText(INVALID_CODE_MESSAGE)).toBeOnTheScreen();
   });
 
   it('clears the field after a wrong code', async () => {
-    const { fakeApi } = await renderCodeEntry();
-    fakeApi.setError('POST /auth/verify', INVALID_CODE_ERROR);
-
-    await typeText('6-digit code', '000000');
+    await submitWrongCode();
 
     expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
   });
@@ -198,6 +198,24 @@ describe('CodeEntry', () => {
 
     expect(fakeApi.getRequests('POST /auth/code')).toHaveLength(1);
     expect(screen.getByText(/We sent a new code/)).toBeOnTheScreen();
+  });
+
+  it('restarts the countdown at 30 seconds between two clock ticks', async () => {
+    await renderCodeEntry();
+    await advanceTime(30_500);
+
+    await pressButton('Send a new code');
+
+    expect(screen.getByText('Send a new code in 00:30')).toBeOnTheScreen();
+  });
+
+  it('removes the message about a wrong code when a new code is sent', async () => {
+    await submitWrongCode();
+    await advanceTime(30_000);
+
+    await pressButton('Send a new code');
+
+    expect(screen.queryByText(INVALID_CODE_MESSAGE)).not.toBeOnTheScreen();
   });
 
   it('returns to Sign in to change the address', async () => {

@@ -5,6 +5,7 @@ import {
   signOut,
   startSession,
 } from '../../../src/store/session/sessionThunks';
+import { BID_ROUTE, buildLeadingAuction } from '../../support/auctionDetail';
 import { buildPartner } from '../../support/factories/partners';
 import { createFakeDevice } from '../../support/fakeDevice';
 import { createTestContext, TOKEN } from '../../support/testContext';
@@ -89,6 +90,27 @@ it('signs out when the server is unreachable', async () => {
 
   expect(selectPartner(store.getState())).toBeNull();
   expect(await device.tokenStorage.getToken()).toBeNull();
+});
+
+it("keeps a late bid response out of the next account's cache", async () => {
+  const { store, fakeApi } = await createSignedInContext();
+  const { getAuction, placeBid } = api.endpoints;
+  const auctionId = 'auction-1';
+  const lateResponse = fakeApi.deferResponse(BID_ROUTE);
+  void store.dispatch(
+    placeBid.initiate({ auctionId, bidRequest: { amount: 50_000 } }),
+  );
+  await flushUpdates();
+  await store.dispatch(signOut());
+  const partner = buildPartner({ id: 'partner-2' });
+  await store.dispatch(startSession({ token: 'other-token', partner }));
+  await store.dispatch(getAuction.initiate({ auctionId }));
+
+  lateResponse.resolve({ auction: buildLeadingAuction() });
+  await flushUpdates();
+
+  const { data } = getAuction.select({ auctionId })(store.getState());
+  expect(data?.myBidStatus).toBeNull();
 });
 
 it('keeps the token out of unencrypted storage', async () => {
