@@ -89,23 +89,40 @@ describe('polling', () => {
 });
 
 describe('background', () => {
-  it('stops polling and closes the socket', async () => {
-    const { fakeApi, realtime } = await renderApp();
+  it('stops polling', async () => {
+    const { fakeApi } = await renderApp();
 
     await setAppState('background');
     await advanceTime(30_000);
 
     expect(fakeApi.getRequests(POLLED_ROUTE)).toHaveLength(1);
+  });
+
+  it('closes the socket', async () => {
+    const { realtime } = await renderApp();
+
+    await setAppState('background');
+
     expect(realtime.getLatestSocket().close).toHaveBeenCalled();
   });
 
-  it('refetches and reconnects on resume', async () => {
-    const { fakeApi, realtime } = await renderApp();
+  it('refetches on resume', async () => {
+    const { fakeApi } = await renderApp();
     await setAppState('background');
 
     await setAppState('active');
 
     expect(fakeApi.getRequests(POLLED_ROUTE)).toHaveLength(2);
+  });
+
+  it('opens a new socket on resume', async () => {
+    const { realtime } = await renderApp();
+    await setAppState('background');
+    const socketCount = realtime.sockets.length;
+
+    await setAppState('active');
+
+    expect(realtime.sockets).toHaveLength(socketCount + 1);
     expect(realtime.getLatestSocket().close).not.toHaveBeenCalled();
   });
 

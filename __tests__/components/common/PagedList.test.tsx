@@ -4,6 +4,7 @@ import { Text } from 'react-native';
 import { PagedList } from '../../../src/components/common/PagedList';
 import { usePollingOptions } from '../../../src/hooks/queries/usePollingOptions';
 import { api } from '../../../src/services/api';
+import type { AuctionSummary } from '../../../src/services/generatedApi';
 import { buildAuction } from '../../support/factories/auctions';
 import { buildPage } from '../../support/factories/pages';
 import { FakeApi } from '../../support/FakeApi';
@@ -34,6 +35,19 @@ async function renderList(fakeApi = new FakeApi()) {
   return fakeApi;
 }
 
+function renderTwoPages(
+  firstItems: AuctionSummary[],
+  secondItems: AuctionSummary[],
+) {
+  const fakeApi = new FakeApi();
+  fakeApi.setResponse('GET /auctions', ({ params }) =>
+    params.cursor === 'next'
+      ? buildPage(secondItems)
+      : buildPage(firstItems, 'next'),
+  );
+  return renderList(fakeApi);
+}
+
 it('shows the empty state when there are no items', async () => {
   await renderList();
 
@@ -41,14 +55,7 @@ it('shows the empty state when there are no items', async () => {
 });
 
 it('appends the next page without repeating an item', async () => {
-  const fakeApi = new FakeApi();
-  fakeApi.setResponse('GET /auctions', ({ params }) =>
-    params.cursor === 'next'
-      ? buildPage([firstAuction, secondAuction])
-      : buildPage([firstAuction], 'next'),
-  );
-
-  await renderList(fakeApi);
+  await renderTwoPages([firstAuction], [firstAuction, secondAuction]);
 
   expect(await screen.findByText('second')).toBeOnTheScreen();
   expect(screen.getAllByText('first')).toHaveLength(1);
@@ -79,13 +86,7 @@ it('refetches on a pull', async () => {
 });
 
 it('marks two loaded pages as stale after a failed poll', async () => {
-  const fakeApi = new FakeApi();
-  fakeApi.setResponse('GET /auctions', ({ params }) =>
-    params.cursor === 'next'
-      ? buildPage([secondAuction])
-      : buildPage([firstAuction], 'next'),
-  );
-  await renderList(fakeApi);
+  const fakeApi = await renderTwoPages([firstAuction], [secondAuction]);
   await screen.findByText('second');
   fakeApi.isReachable = false;
 
@@ -96,14 +97,7 @@ it('marks two loaded pages as stale after a failed poll', async () => {
 });
 
 it('loads the next page when no loaded item remains', async () => {
-  const fakeApi = new FakeApi();
-  fakeApi.setResponse('GET /auctions', ({ params }) =>
-    params.cursor === 'next'
-      ? buildPage([secondAuction])
-      : buildPage([], 'next'),
-  );
-
-  await renderList(fakeApi);
+  await renderTwoPages([], [secondAuction]);
 
   expect(await screen.findByText('second')).toBeOnTheScreen();
 });

@@ -162,6 +162,7 @@ describe('a failed top-up', () => {
 describe('a successful top-up', () => {
   it('is shown for one visit only', async () => {
     await renderBanner({ status: 'success' });
+    expect(screen.getByText(SUCCESS_TITLE)).toBeOnTheScreen();
 
     await pressTab('Auctions');
     await pressTab('Wallet');

@@ -95,6 +95,7 @@ it('stops a proxy bid after confirmation', async () => {
 
   await pressButton('Yes, stop');
 
+  expect(fakeApi.getRequests(STOP_ROUTE)).toHaveLength(1);
   expect(screen.queryByText('Auto-bid up to ₹55,000')).not.toBeOnTheScreen();
 });
 

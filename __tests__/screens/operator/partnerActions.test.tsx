@@ -13,6 +13,12 @@ const CONFLICT_ERROR = {
   message: 'Kulkarni Two Wheelers is now rejected.',
 } as const;
 
+async function rejectPartner(reason: string) {
+  await pressButton('Reject');
+  await typeText('Reason', reason);
+  await pressButton('Reject partner');
+}
+
 async function fillWithdrawal() {
   await pressButton('File withdrawal');
   await typeText('Account holder', 'Asha Kulkarni');
@@ -83,9 +89,7 @@ describe('Reject and Suspend', () => {
   it('requires a reason', async () => {
     const { fakeApi } = await renderPartnerQueue();
 
-    await pressButton('Reject');
-    await typeText('Reason', '  ');
-    await pressButton('Reject partner');
+    await rejectPartner('  ');
 
     expect(screen.getByText(/^Enter a reason/)).toBeOnTheScreen();
     expect(fakeApi.getRequests('POST /partners/*/reject')).toHaveLength(0);
@@ -96,9 +100,7 @@ describe('Reject and Suspend', () => {
     fakeApi.setError('POST /partners/*/reject', CONFLICT_ERROR);
     fakeApi.setResponse('GET /partners', buildPage());
 
-    await pressButton('Reject');
-    await typeText('Reason', 'No licence');
-    await pressButton('Reject partner');
+    await rejectPartner('No licence');
 
     expect(screen.getByText(CONFLICT_TITLE)).toBeOnTheScreen();
     expect(screen.getByText(CONFLICT_ERROR.message)).toBeOnTheScreen();
@@ -108,9 +110,7 @@ describe('Reject and Suspend', () => {
     const { fakeApi } = await renderPartnerQueue();
     fakeApi.setError('POST /partners/*/reject', CONFLICT_ERROR);
 
-    await pressButton('Reject');
-    await typeText('Reason', 'No licence');
-    await pressButton('Reject partner');
+    await rejectPartner('No licence');
 
     expect(screen.queryByText('Reject partner')).not.toBeOnTheScreen();
   });

@@ -101,6 +101,7 @@ describe('form', () => {
 
     await pressButton('Back');
 
+    expect(screen.getByText('Discard what you typed?')).toBeOnTheScreen();
     expect(getCurrentRoute().name).toBe('Withdraw');
   });
 

@@ -100,9 +100,20 @@ describe('events', () => {
     expect(result.current.items).toMatchObject([{ id: 'auction-3' }]);
   });
 
-  it('refetches the wallet and the auction after a notification', async () => {
+  it('refetches the wallet after a notification', async () => {
     const { result, fakeApi, realtime } = await renderAuctionQueries();
     fakeApi.setResponse('GET /wallet', buildWallet({ total: 7_000 }));
+
+    await realtime.sendEvent({
+      type: 'notification',
+      notification: buildNotification(),
+    });
+
+    expect(result.current.wallet?.total).toBe(7_000);
+  });
+
+  it('refetches the auction after a notification', async () => {
+    const { result, fakeApi, realtime } = await renderAuctionQueries();
     fakeApi.setResponse(
       'GET /auctions/*',
       buildAuction({ myBidStatus: 'outbid' }),
@@ -113,7 +124,6 @@ describe('events', () => {
       notification: buildNotification(),
     });
 
-    expect(result.current.wallet?.total).toBe(7_000);
     expect(result.current.detail?.myBidStatus).toBe('outbid');
   });
 

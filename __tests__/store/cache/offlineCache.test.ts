@@ -91,6 +91,8 @@ it('erases a listing draft from storage at sign-out', async () => {
   const { store, device } = await createContextWithSavedData();
   const vehicle = toVehicleValues(buildVehicle({ model: 'Shine' }));
   store.dispatch(draftEdited({ draftId: NEW_DRAFT_ID, values: { vehicle } }));
+  await advanceTime(5_000);
+  expect(device.keyValueStorage.getStoredText()).toContain('Shine');
 
   await store.dispatch(signOut());
 
