@@ -25,8 +25,8 @@ interface ToastHostProps {
 export function ToastHost({ hasBackButton }: ToastHostProps): ReactElement {
   const toasts = useAppSelector(selectToasts);
   const insets = useSafeAreaInsets();
-  const headerOffset = hasBackButton ? spacing.xs + sizes.touchTarget : 0;
-  const positionStyle = { top: insets.top + headerOffset + spacing.sm };
+  const headerOffset = hasBackButton ? sizes.touchTarget + spacing.sm : 0;
+  const positionStyle = { top: insets.top + spacing.xs + headerOffset };
 
   return (
     <Column gap="sm" style={[styles.host, positionStyle]}>
