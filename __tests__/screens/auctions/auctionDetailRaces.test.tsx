@@ -25,6 +25,15 @@ function buildBidEvent(highestBid: number, version: number) {
   return buildAuctionEvent('bid', { highestBid, minimumBid, version });
 }
 
+async function submitProxyBid(maximumAmount: string) {
+  await navigateTo('AuctionDetail', {
+    auctionId: 'auction-1',
+    bidMode: 'proxy',
+  });
+  await typeText('Maximum amount', maximumAmount);
+  await reviewAndConfirmBid();
+}
+
 describe('a bid event before the next poll', () => {
   it.each([
     { highestBid: 55_000, expectedStatus: 'You are leading' },
@@ -51,6 +60,27 @@ describe('a bid event before the next poll', () => {
 
     expect(screen.queryByText(/^Auto-bid up to/)).not.toBeOnTheScreen();
   });
+
+  it('does not let a bid of the exceeded maximum confirm a lost proxy bid', async () => {
+    const { fakeApi, realtime } = await renderAuctionDetail(
+      buildLeadingAuction({ myMaximumAmount: 55_000 }),
+    );
+    const poll = fakeApi.deferResponse(AUCTION_ROUTE);
+    fakeApi.setTimeoutError(PROXY_BID_ROUTE);
+    await realtime.sendEvent(buildBidEvent(56_000, 4));
+    await submitProxyBid('60000');
+
+    poll.resolve(
+      buildAuctionWithBid(56_000, {
+        myBidStatus: 'outbid',
+        myTopBid: 52_500,
+        version: 4,
+      }),
+    );
+    await advanceTime(3_000);
+
+    expect(screen.getByText('We do not know the result yet')).toBeOnTheScreen();
+  });
 });
 
 describe('a response that is older than the last event', () => {
@@ -70,12 +100,7 @@ describe('a response that is older than the last event', () => {
   it('reports a proxy bid as leading at the price that it has since bid', async () => {
     const { fakeApi, realtime } = await renderAuctionDetail(OUTBID_AUCTION);
     const bidResponse = fakeApi.deferResponse(PROXY_BID_ROUTE);
-    await navigateTo('AuctionDetail', {
-      auctionId: 'auction-1',
-      bidMode: 'proxy',
-    });
-    await typeText('Maximum amount', '60000');
-    await reviewAndConfirmBid();
+    await submitProxyBid('60000');
     await realtime.sendEvent(buildBidEvent(52_000, 4));
 
     bidResponse.resolve({

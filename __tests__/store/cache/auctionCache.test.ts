@@ -199,6 +199,42 @@ describe('responses', () => {
     expect(result.current.detail?.myMaximumAmount).toBe(70_000);
   });
 
+  it.each([
+    ['GET /wallet', buildWallet()],
+    ['GET /bids/mine', buildPage()],
+  ] as const)(
+    'keeps the proxy maximum of a later poll when %s is answered last',
+    async (route, body) => {
+      const { result, fakeApi, realtime, store } = await renderAuctionQueries();
+      const slowResponse = fakeApi.deferResponse(route);
+      await realtime.sendEvent({ type: 'resync' });
+      fakeApi.setResponse('PUT /auctions/*/proxy-bid', {
+        auction: buildAuction({ myMaximumAmount: 60_000 }),
+      });
+      const proxyBidRequest = { maximumAmount: 60_000 };
+      await act(() =>
+        result.current.setProxyBid({ auctionId, proxyBidRequest }),
+      );
+      fakeApi.setResponse(
+        'GET /auctions/*',
+        buildAuction({ myMaximumAmount: 70_000 }),
+      );
+      await act(() =>
+        store.dispatch(
+          api.endpoints.getAuction.initiate(
+            { auctionId },
+            { forceRefetch: true },
+          ),
+        ),
+      );
+
+      slowResponse.resolve(body);
+      await flushUpdates();
+
+      expect(result.current.detail?.myMaximumAmount).toBe(70_000);
+    },
+  );
+
   it('keeps isWatched when an earlier poll is answered later', async () => {
     const { result, fakeApi, realtime } = await renderAuctionQueries();
     const poll = fakeApi.deferResponse('GET /auctions');

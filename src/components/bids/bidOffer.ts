@@ -56,8 +56,9 @@ export function isOfferRecorded(
     return auction.myTopBid === amount && previousAuction.myTopBid !== amount;
   }
   // An earlier proxy bid can raise myTopBid, but not above its own maximum.
+  // An event updates highestBid, whereas previousAuction.myTopBid can be stale.
   const previousLimit =
-    previousAuction.myMaximumAmount ?? previousAuction.myTopBid ?? 0;
+    previousAuction.myMaximumAmount ?? previousAuction.highestBid ?? 0;
   return (
     auction.myMaximumAmount === amount ||
     (auction.myTopBid ?? 0) > previousLimit

@@ -38,10 +38,14 @@ function extractAuctions(queryData: unknown): AuctionSummary[] {
 }
 
 /** Writes update to each cached copy that is not newer. Other items keep their identity. */
-export function updateCachedAuction(update: AuctionUpdate): AppThunk {
+export function updateCachedAuction(
+  update: AuctionUpdate,
+  endpointNames: readonly AuctionEndpoint[] = AUCTION_ENDPOINTS,
+): AppThunk {
   return (dispatch, getState) => {
     for (const { name, arg, data } of getAuctionQueries(getState())) {
       if (
+        endpointNames.includes(name) &&
         extractAuctions(data).some(auction =>
           isUpdateApplicable(auction, update),
         )
@@ -69,7 +73,14 @@ export function applyViewerChange(update: AuctionUpdate): AppThunk {
   return dispatch => {
     dispatch(updateCachedAuction(update));
     for (const query of dispatch(api.util.getRunningQueriesThunk())) {
-      void query.then(() => dispatch(updateCachedAuction(update)));
+      void query.then(({ endpointName }) => {
+        // A detail response is copied to every list, but a list response replaces only itself.
+        if (endpointName === 'getAuction') {
+          dispatch(updateCachedAuction(update));
+        } else if (isAuctionEndpoint(endpointName)) {
+          dispatch(updateCachedAuction(update, [endpointName]));
+        }
+      });
     }
   };
 }
