@@ -28,7 +28,7 @@ export function CodeFormHeading({
         <Text variant="bodyLarge" tone="muted">
           {t('code.description')}
         </Text>
-        <Row wrap style={styles.emailRow}>
+        <Row wrap>
           <Text variant="subheading" style={styles.email}>
             {email}
           </Text>
@@ -45,6 +45,5 @@ export function CodeFormHeading({
 }
 
 const styles = StyleSheet.create({
-  emailRow: { columnGap: spacing.md },
-  email: { maxWidth: '100%' },
+  email: { maxWidth: '100%', marginRight: spacing.md },
 });

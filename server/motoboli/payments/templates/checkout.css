@@ -294,7 +294,8 @@ input[aria-invalid='true'] + p {
   place-content: center;
   justify-items: center;
   gap: 8px;
-  min-height: 80vh;
+  /* Leaves room for two buttons. */
+  min-height: calc(100vh - 160px);
   padding: 16px;
   text-align: center;
 }
