@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from motoboli.auctions.locks import lock_auction, lock_open_auction_of_vehicle
+from motoboli.auctions.locks import lock_auction
 from motoboli.auctions.models import Auction, AuctionStatus
 from motoboli.auctions.rules import has_ended, has_started
 from motoboli.auctions.service import cancel_auction, open_auction, publish_new_version
@@ -27,19 +27,19 @@ async def create_listing(
     claim = await claim_idempotency_key(session, operator.id, "/auctions", request, clock.now())
     if claim.is_repeat:
         return claim.resource_id
-    vehicle = await lock_editable_vehicle(session, request.vehicle_id, clock)
-    if await lock_open_auction_of_vehicle(session, vehicle.id):
+    lock = await lock_editable_vehicle(session, request.vehicle_id, clock)
+    if lock.scheduled_auction:
         raise ConflictError("This vehicle already has a scheduled auction.")
 
     now = clock.now()
     auction = Auction(
         id=claim.resource_id,
-        vehicle=vehicle,
+        vehicle=lock.vehicle,
         status=AuctionStatus.SCHEDULED,
         created_by=operator.id,
     )
     _apply_terms(auction, request, now)
-    vehicle.was_listed = True
+    lock.vehicle.was_listed = True
     session.add(auction)
     await session.flush()
     await session.refresh(auction, ["vehicle_name"])

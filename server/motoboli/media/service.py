@@ -31,39 +31,42 @@ async def attach_media(
     if claim.is_repeat:
         return _get_media(await get_vehicle(session, vehicle_id), claim.resource_id)
 
-    vehicle = await lock_editable_vehicle(session, vehicle_id, clock)
+    lock = await lock_editable_vehicle(session, vehicle_id, clock)
+    vehicle = lock.vehicle
     maximum_count = MAXIMUM_COUNTS[media.kind]
     if sum(item.kind == media.kind for item in vehicle.media) >= maximum_count:
         raise MediaLimitError(f"A listing can have at most {maximum_count} {media.kind}s.")
     media.id = claim.resource_id
     media.order = len(vehicle.media)
     vehicle.media.append(media)
-    await record_vehicle_edit(session, operator, "add_media", vehicle.id, clock.now())
+    record_vehicle_edit(session, operator, "add_media", lock, clock.now())
     return media
 
 
 async def detach_media(
     session: AsyncSession, operator: Partner, vehicle_id: UUID, media_id: UUID, clock: Clock
 ) -> Media:
-    vehicle = await lock_editable_vehicle(session, vehicle_id, clock)
+    lock = await lock_editable_vehicle(session, vehicle_id, clock)
+    vehicle = lock.vehicle
     media = _get_media(vehicle, media_id)
     vehicle.media.remove(media)
     _renumber_media(vehicle.media)
     _unlink_inspection_photo(vehicle, media_id)
-    await record_vehicle_edit(session, operator, "remove_media", vehicle.id, clock.now())
+    record_vehicle_edit(session, operator, "remove_media", lock, clock.now())
     return media
 
 
 async def set_cover_photo(
     session: AsyncSession, operator: Partner, vehicle_id: UUID, media_id: UUID, clock: Clock
 ) -> Vehicle:
-    vehicle = await lock_editable_vehicle(session, vehicle_id, clock)
+    lock = await lock_editable_vehicle(session, vehicle_id, clock)
+    vehicle = lock.vehicle
     cover = _get_media(vehicle, media_id)
     if cover.kind != MediaKind.PHOTO:
         raise ConflictError("Only a photo can be the cover.")
     vehicle.media = [cover, *(media for media in vehicle.media if media is not cover)]
     _renumber_media(vehicle.media)
-    await record_vehicle_edit(session, operator, "set_cover_photo", vehicle.id, clock.now())
+    record_vehicle_edit(session, operator, "set_cover_photo", lock, clock.now())
     return vehicle
 
 

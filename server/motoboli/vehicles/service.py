@@ -1,9 +1,11 @@
+from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from motoboli.auctions.locks import lock_open_auction_of_vehicle
+from motoboli.auctions.models import Auction
 from motoboli.auctions.rules import has_started
 from motoboli.audit.service import record_action
 from motoboli.core.clock import Clock
@@ -19,6 +21,12 @@ from motoboli.vehicles.models import Vehicle
 from motoboli.vehicles.queries import get_vehicle
 from motoboli.vehicles.rules import validate_vehicle
 from motoboli.vehicles.schemas import VehicleCreateRequest, VehicleInput, VehicleUpdateRequest
+
+
+@dataclass(frozen=True)
+class VehicleLock:
+    vehicle: Vehicle
+    scheduled_auction: Auction | None
 
 
 async def create_vehicle(
@@ -53,40 +61,42 @@ async def update_vehicle(
     # A request that changes nothing is a retry of a stored update, so it cannot conflict.
     if not session.is_modified(vehicle):
         return vehicle
-    await _check_editable(session, vehicle_id, clock)
+    lock = await _lock_for_edit(session, vehicle, clock)
     if request.version not in (None, vehicle.version):
         raise ConflictError("Another operator has changed this vehicle. Open it again to edit it.")
     vehicle.version += 1
-    await record_vehicle_edit(session, operator, "update_vehicle", vehicle.id, clock.now())
+    record_vehicle_edit(session, operator, "update_vehicle", lock, clock.now())
     return vehicle
 
 
-async def lock_editable_vehicle(session: AsyncSession, vehicle_id: UUID, clock: Clock) -> Vehicle:
+async def lock_editable_vehicle(
+    session: AsyncSession, vehicle_id: UUID, clock: Clock
+) -> VehicleLock:
     """Lock a vehicle that is neither live nor sold, and its scheduled auction, in that order."""
     vehicle = await get_vehicle(session, vehicle_id, lock=True)
-    await _check_editable(session, vehicle_id, clock)
-    return vehicle
+    return await _lock_for_edit(session, vehicle, clock)
 
 
-async def record_vehicle_edit(
-    session: AsyncSession, operator: Partner, action: str, vehicle_id: UUID, now: datetime
+def record_vehicle_edit(
+    session: AsyncSession, operator: Partner, action: str, lock: VehicleLock, now: datetime
 ) -> None:
     """Audit an edit of a locked vehicle, and publish it for the vehicle's scheduled auction.
 
     The auction keeps its version, because the edit form sends that after it saves the vehicle.
     """
-    record_action(session, operator, action, vehicle_id, now)
-    if auction := await lock_open_auction_of_vehicle(session, vehicle_id):
-        publish_auction_change(session, auction, AuctionChange.EDITED)
+    record_action(session, operator, action, lock.vehicle.id, now)
+    if lock.scheduled_auction:
+        publish_auction_change(session, lock.scheduled_auction, AuctionChange.EDITED)
 
 
-async def _check_editable(session: AsyncSession, vehicle_id: UUID, clock: Clock) -> None:
+async def _lock_for_edit(session: AsyncSession, vehicle: Vehicle, clock: Clock) -> VehicleLock:
     """Lock the open auction of a locked vehicle, so that it cannot open before the commit."""
-    auction = await lock_open_auction_of_vehicle(session, vehicle_id)
+    auction = await lock_open_auction_of_vehicle(session, vehicle.id)
     if auction is not None and has_started(auction, clock.now()):
         raise ConflictError("This vehicle is in a live auction.")
-    if await is_vehicle_sold(session, vehicle_id):
+    if await is_vehicle_sold(session, vehicle.id):
         raise ConflictError("This vehicle has been sold.")
+    return VehicleLock(vehicle, auction)
 
 
 def _apply_input(vehicle: Vehicle, values: VehicleInput, now: datetime) -> None:
