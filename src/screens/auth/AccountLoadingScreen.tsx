@@ -1,16 +1,17 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { BrandLogo } from '../../components/auth/BrandLogo';
 import { QueryFallback } from '../../components/common/QueryFallback';
 import { Column } from '../../components/ui/Column';
 import { Screen } from '../../components/ui/Screen';
+import { Spinner } from '../../components/ui/Spinner';
 import { api } from '../../services/api';
-import { useTheme } from '../../theme/useTheme';
 
 /** Shows when the keychain has a token but storage has no profile for it. */
 export function AccountLoadingScreen(): ReactElement {
-  const { tones } = useTheme();
+  const { t } = useTranslation();
   const profileQuery = api.useGetMeQuery();
 
   return (
@@ -21,7 +22,9 @@ export function AccountLoadingScreen(): ReactElement {
           skeleton={
             <Column align="center" gap="xxl">
               <BrandLogo />
-              <ActivityIndicator aria-hidden color={tones.brand.foreground} />
+              <View aria-hidden>
+                <Spinner label={t('query.loading')} />
+              </View>
             </Column>
           }
         />
