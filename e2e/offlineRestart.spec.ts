@@ -1,6 +1,7 @@
 import { getAuctionCard, openMyBids } from './support/auctionLists';
 import { placeBid } from './support/auctions';
 import { expect, test } from './support/fixtures';
+import { waitForCachedResponse } from './support/offlineCache';
 
 test('cached lists survive an offline restart and are read-only', async ({
   apiUrl,
@@ -15,10 +16,7 @@ test('cached lists survive an offline restart and are read-only', async ({
   const page = await openApp(partner);
   await expect(getAuctionCard(page)).toBeVisible();
   await openMyBids(page, 'Outbid');
-  // Writes to storage are throttled.
-  await page.waitForFunction(() =>
-    JSON.stringify(sessionStorage).includes('myBids('),
-  );
+  await waitForCachedResponse(page, 'myBids');
 
   await page.route(`${apiUrl}/**`, route => route.abort());
   await page.reload();

@@ -14,7 +14,7 @@ import {
   openRequests,
   submitDialog,
 } from './support/operatorQueues';
-import { BANK_ACCOUNT, BANK_ACCOUNT_FIELDS } from './support/wallet';
+import { BANK_ACCOUNT_FIELDS, requestWithdrawal } from './support/wallet';
 
 /** Mirrors the server's format, because the fake checkout shows no reference. */
 function getPaymentReference({ id }: TopUpDetail): string {
@@ -52,7 +52,7 @@ test('an operator completes a withdrawal with its UTR', async ({
   openApp,
 }) => {
   const partner = await createPartner({ businessName: 'Godavari Bikes' });
-  await partner.api.post('/withdrawals', { ...BANK_ACCOUNT, amount: 20_000 });
+  await requestWithdrawal(partner, 20_000);
   const page = await openApp(operator);
 
   await openRequests(page, 'Withdrawals');

@@ -6,6 +6,7 @@ import {
   failRequests,
   stallRequests,
 } from '../support/network';
+import { waitForCachedResponse } from '../support/offlineCache';
 import { SEEDED_MODELS } from '../support/seededModels';
 
 const test = baseTest.extend({
@@ -84,10 +85,7 @@ test('Auctions after failed requests', async ({ page }) => {
 });
 
 test('Saved auctions during a slow refresh', async ({ page }) => {
-  // Writes to storage are throttled.
-  await page.waitForFunction(() =>
-    JSON.stringify(sessionStorage).includes('auctions('),
-  );
+  await waitForCachedResponse(page, 'auctions');
   // Any response would correct the app's estimate of the server time.
   await stallRequests(
     page,

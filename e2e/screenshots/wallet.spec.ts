@@ -1,14 +1,13 @@
-import type { WithdrawalDetail } from '../../src/services/generatedApi';
 import { createTopUp, fundWallet } from '../support/accounts';
 import { placeBid } from '../support/auctions';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { failRequests, stallRequests } from '../support/network';
 import {
-  BANK_ACCOUNT,
   finishCheckout,
   getAvailableBalance,
   openWallet,
+  requestWithdrawal,
   startTopUp,
 } from '../support/wallet';
 
@@ -64,20 +63,15 @@ test('Wallet with large amounts and withdrawals', async ({
     await fundWallet(partner, 500_000);
   }
   await placeBid(partner, await createAuction(), 9_999_999);
-  const requestWithdrawal = (amount: number) =>
-    partner.api.post<WithdrawalDetail>('/withdrawals', {
-      ...BANK_ACCOUNT,
-      amount,
-    });
-  const completed = await requestWithdrawal(20_000);
+  const completed = await requestWithdrawal(partner, 20_000);
   await operator.api.post(`/withdrawals/${completed.id}/complete`, {
     utr: 'HDFCN52027010912345678',
   });
-  const declined = await requestWithdrawal(8_999_999);
+  const declined = await requestWithdrawal(partner, 8_999_999);
   await operator.api.post(`/withdrawals/${declined.id}/decline`, {
     reason: 'The account holder does not match your business name.',
   });
-  await requestWithdrawal(15_000);
+  await requestWithdrawal(partner, 15_000);
   const page = await openApp(partner);
   await openWallet(page);
   await expect(page.getByText('Declined')).toBeVisible();

@@ -5,6 +5,7 @@ import { failRequests, stallRequests } from '../support/network';
 import {
   BANK_ACCOUNT,
   openWithdraw,
+  requestWithdrawal,
   reviewWithdrawal,
 } from '../support/wallet';
 
@@ -39,10 +40,7 @@ test('Withdraw with a saved account', async ({
   openApp,
 }) => {
   const partner = await createPartner();
-  const { id } = await partner.api.post<{ id: string }>('/withdrawals', {
-    ...BANK_ACCOUNT,
-    amount: 20_000,
-  });
+  const { id } = await requestWithdrawal(partner, 20_000);
   await operator.api.post(`/withdrawals/${id}/complete`, {
     utr: '402918736477',
   });
@@ -90,7 +88,7 @@ test('Withdraw offline, with a pending withdrawal', async ({
   openApp,
 }) => {
   const partner = await createPartner();
-  await partner.api.post('/withdrawals', { ...BANK_ACCOUNT, amount: 20_000 });
+  await requestWithdrawal(partner, 20_000);
   const page = await openApp(partner);
   await openWithdraw(page);
   await expect(page.getByText('₹20,000 is already waiting')).toBeVisible();

@@ -1,6 +1,10 @@
 import type { FrameLocator, Locator, Page } from '@playwright/test';
 
-import type { BankAccount } from '../../src/services/generatedApi';
+import type {
+  BankAccount,
+  WithdrawalDetail,
+} from '../../src/services/generatedApi';
+import type { Account } from './accounts';
 import { fillFields } from './controls';
 
 export const BANK_ACCOUNT: BankAccount = {
@@ -14,6 +18,14 @@ export const BANK_ACCOUNT_FIELDS = {
   'Account number': BANK_ACCOUNT.accountNumber,
   IFSC: BANK_ACCOUNT.ifsc,
 };
+
+/** Requests a withdrawal to BANK_ACCOUNT through the API. */
+export function requestWithdrawal(
+  partner: Account,
+  amount: number,
+): Promise<WithdrawalDetail> {
+  return partner.api.post('/withdrawals', { ...BANK_ACCOUNT, amount });
+}
 
 export async function openWallet(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'Wallet' }).click();
